@@ -77,6 +77,9 @@ module.exports = {
       files: ['dev/**', 'e2e/**', 'bench/**', '*.config.*'],
       env: { node: true, browser: true },
     },
-    { files: ['*.mjs'], parserOptions: { sourceType: 'module' } },
+    {
+      files: ['*.mjs'],
+      parserOptions: { sourceType: 'module', ecmaVersion: 2022 },
+    },
   ],
 };

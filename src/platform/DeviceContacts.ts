@@ -32,3 +32,21 @@ export interface DeviceContacts {
   requestAccess(): Promise<ContactsAccess>;
   readAllContacts(): Promise<DeviceContact[]>;
 }
+
+export function createEmptyDeviceContact(id: string): DeviceContact {
+  return {
+    id,
+    namePrefix: '',
+    givenName: '',
+    middleName: '',
+    familyName: '',
+    nameSuffix: '',
+    company: '',
+    department: '',
+    title: '',
+    note: '',
+    birthday: null,
+    methods: [],
+    photoSource: null,
+  };
+}

@@ -1,0 +1,3 @@
+import type { RichTextEditor } from '../../src/platform/RichTextEditor';
+
+export const PreviewRichTextEditor: RichTextEditor = () => null;

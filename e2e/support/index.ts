@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+export * from './app';
+export * from './files';
+export * from './screenshots';
+export * from './test';
+export * from './touch';
+export * from './viewports';

@@ -1,0 +1,3 @@
+import type { RichTextEditor } from '../RichTextEditor';
+
+export const TentapEditor: RichTextEditor = () => null;
