@@ -1,3 +1,4 @@
+import { UserError } from './errors';
 import { LIMITS } from './limits';
 import { foldText } from './text';
 
@@ -21,6 +22,17 @@ export function validateName(
     return `“${trimmedName}” is already in use.`;
   }
   return null;
+}
+
+/** Throws the message of `validateName` as a `UserError`. */
+export function requireValidName(
+  name: string,
+  existingNames: string[] = [],
+): void {
+  const message = validateName(name, existingNames);
+  if (message !== null) {
+    throw new UserError(message);
+  }
 }
 
 /** Returns `name`, shortened to the length limit and numbered until it is not among `existingNames`. */

@@ -72,13 +72,14 @@ export interface StoredRecord extends Envelope {
   pending: boolean;
 }
 
-/** A local write: the new payload of a record, or null to delete it. */
+/**
+ * A local write: the new `payload` of a record, null to delete it, or a `patch` of some of its keys.
+ * A patch of a record that does not exist writes nothing.
+ */
 export type RecordWrite = {
-  [Type in RecordType]: {
-    type: Type;
-    id: string;
-    payload: PayloadOf<Type> | null;
-  };
+  [Type in RecordType]:
+    | { type: Type; id: string; payload: PayloadOf<Type> | null }
+    | { type: Type; id: string; patch: Partial<PayloadOf<Type>> };
 }[RecordType];
 
 /** A write that changed a record. Undo writes `previousPayload` back. */
@@ -96,4 +97,28 @@ export function isRecordType(type: string): type is RecordType {
 /** Returns whether this version of the app can read `payload` as a record of `type`. */
 export function isReadablePayload(type: string, payload: unknown): boolean {
   return isRecordType(type) && PAYLOAD_SCHEMAS[type].safeParse(payload).success;
+}
+
+export interface ParentKeys {
+  listId?: string;
+  contactId?: string;
+  groupId?: string;
+}
+
+/** Returns the ids of the records that own the readable `payload`. A conflict has the owners of its loser. */
+export function getParentKeys(
+  type: string,
+  payload: Payload | null,
+): ParentKeys {
+  if (type !== 'conflict' || payload === null) {
+    return payload ?? {};
+  }
+  const conflict = payload as PayloadOf<'conflict'>;
+  const loser: ParentKeys = conflict.payload ?? {};
+  return {
+    listId:
+      conflict.recordType === 'contact_list' ? conflict.recordId : loser.listId,
+    contactId:
+      conflict.recordType === 'contact' ? conflict.recordId : loser.contactId,
+  };
 }

@@ -1,0 +1,75 @@
+import type { SqlConnection, SqlValue } from '../platform/SqlDriver';
+
+export interface SqlExecutor {
+  /** Runs one statement and returns its rows. */
+  query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+}
+
+/**
+ * Serializes the use of one connection, so no reader sees an open transaction.
+ * The callback of `read` or `runTransaction` must use the executor that it receives: a call to the
+ * database itself would wait for the callback to end.
+ */
+export class Database implements SqlExecutor {
+  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly executor: SqlExecutor;
+
+  constructor(private readonly connection: SqlConnection) {
+    this.executor = {
+      query: <Row>(sql: string, parameters: SqlValue[] = []) =>
+        connection.execute(sql, parameters) as Promise<Row[]>,
+    };
+  }
+
+  query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
+    return this.read(executor => executor.query<Row>(sql, parameters));
+  }
+
+  /** Runs `callback` with no write between its statements. */
+  read<Result>(
+    callback: (sql: SqlExecutor) => Promise<Result>,
+  ): Promise<Result> {
+    const result = this.queueTail.then(() => callback(this.executor));
+    this.queueTail = result.catch(() => undefined);
+    return result;
+  }
+
+  /** Commits the statements of `callback`, or none of them when it rejects. */
+  runTransaction<Result>(
+    callback: (sql: SqlExecutor) => Promise<Result>,
+  ): Promise<Result> {
+    return this.read(async sql => {
+      await sql.query('BEGIN IMMEDIATE');
+      try {
+        const result = await callback(sql);
+        await sql.query('COMMIT');
+        return result;
+      } catch (error) {
+        // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already and ROLLBACK fails.
+        await sql.query('ROLLBACK').catch(() => undefined);
+        throw error;
+      }
+    });
+  }
+
+  close(): Promise<void> {
+    return this.read(() => this.connection.close());
+  }
+}
+
+/**
+ * Returns the JSON values of `elementSql` for each row of `fromSql`, in no defined order.
+ * One string crosses the native boundary, which is several times faster than one object per row.
+ */
+export async function queryJsonElements<Element>(
+  sql: SqlExecutor,
+  elementSql: string,
+  fromSql: string,
+  parameters: SqlValue[],
+): Promise<Element[]> {
+  const [{ elements }] = await sql.query<{ elements: string | null }>(
+    `SELECT group_concat(${elementSql}) AS elements FROM ${fromSql}`,
+    parameters,
+  );
+  return JSON.parse(`[${elements ?? ''}]`);
+}

@@ -1,0 +1,65 @@
+/**
+ * Migration N is the element at index N - 1, and `PRAGMA user_version` holds the last one applied.
+ * A released migration never changes: append a new one.
+ */
+export const MIGRATIONS: string[][] = [
+  [
+    // The parent keys are copies from the payload. They are set only while `live` is 1, which means
+    // that the record is no tombstone and that this version of the app can read it.
+    `CREATE TABLE records (
+      type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      live INTEGER NOT NULL,
+      list_id TEXT,
+      contact_id TEXT,
+      group_id TEXT,
+      updated_at INTEGER NOT NULL,
+      device_id TEXT NOT NULL,
+      versions TEXT NOT NULL,
+      purged INTEGER NOT NULL,
+      pending INTEGER NOT NULL,
+      change_tag TEXT,
+      stored_at INTEGER,
+      sync_error TEXT,
+      payload TEXT,
+      PRIMARY KEY (type, id)
+    )`,
+    'CREATE INDEX records_by_list ON records (list_id, type, id) WHERE list_id IS NOT NULL',
+    'CREATE INDEX records_by_contact ON records (contact_id, type) WHERE contact_id IS NOT NULL',
+    'CREATE INDEX records_by_group ON records (group_id, contact_id) WHERE group_id IS NOT NULL',
+    'CREATE INDEX records_pending ON records (pending) WHERE pending = 1',
+
+    // State of this device that is never synced. Each value is JSON.
+    'CREATE TABLE key_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
+
+    // The two search tables derive from `records`: see searchKeys.ts.
+    `CREATE TABLE contact_keys (
+      row_id INTEGER PRIMARY KEY,
+      contact_id TEXT NOT NULL UNIQUE,
+      list_id TEXT NOT NULL,
+      deleted_at INTEGER,
+      created_at INTEGER NOT NULL,
+      updated_at INTEGER NOT NULL,
+      photo_ref TEXT,
+      sort_name TEXT,
+      name TEXT,
+      given_name TEXT,
+      middle_name TEXT,
+      family_name TEXT,
+      company TEXT,
+      title TEXT,
+      phone TEXT,
+      phone_digits TEXT,
+      email TEXT,
+      url TEXT,
+      address TEXT,
+      city TEXT,
+      region TEXT,
+      postcode TEXT,
+      country TEXT,
+      custom TEXT NOT NULL
+    )`,
+    'CREATE INDEX contact_keys_by_name ON contact_keys (list_id, deleted_at, sort_name, family_name, given_name, contact_id)',
+    'CREATE TABLE contact_text (row_id INTEGER PRIMARY KEY, fields TEXT NOT NULL, notes TEXT)',
+  ],
+];

@@ -1,0 +1,166 @@
+// The content of the two search tables. Text is folded, and an empty value is null.
+import { formatDisplayName, getSortName } from '../domain/contact';
+import {
+  CustomField,
+  CustomValue,
+  readCustomValue,
+} from '../domain/customField';
+import { formatLocalIsoDateTime } from '../domain/dates';
+import { ContactMethod, formatMethodValue, MethodKind } from '../domain/method';
+import { extractDigits, foldText } from '../domain/text';
+import { extractPlainText } from '../formats/notes/plainText';
+import type { SqlValue } from '../platform/SqlDriver';
+import type { ContactWithMethods } from './contactQueries';
+
+/** Separates the values of a multi-valued key, preferred value first. Folded text never contains it. */
+export const VALUE_SEPARATOR = '\x1f';
+
+/** The columns of `contact_keys`, in the order of `SearchRow.keys`. */
+export const KEY_COLUMNS = [
+  'contact_id',
+  'list_id',
+  'deleted_at',
+  'created_at',
+  'updated_at',
+  'photo_ref',
+  'sort_name',
+  'name',
+  'given_name',
+  'middle_name',
+  'family_name',
+  'company',
+  'title',
+  'phone',
+  'phone_digits',
+  'email',
+  'url',
+  'address',
+  'city',
+  'region',
+  'postcode',
+  'country',
+  'custom',
+];
+
+export interface SearchRow {
+  keys: SqlValue[];
+  /** Every searchable value other than the notes. */
+  fieldsText: string;
+  notesText: string | null;
+}
+
+function createTextKey(text: string): string | null {
+  return text === '' ? null : foldText(text) || null;
+}
+
+function createMethodsKey(
+  methods: ContactMethod[],
+  getValue: (method: ContactMethod) => string,
+): string | null {
+  const values = methods.map(method => foldText(getValue(method)));
+  return values.some(Boolean) ? values.join(VALUE_SEPARATOR) : null;
+}
+
+function groupMethodsByKind(
+  methods: ContactMethod[],
+): Record<MethodKind, ContactMethod[]> {
+  const methodsByKind: Record<MethodKind, ContactMethod[]> = {
+    phone: [],
+    email: [],
+    url: [],
+    address: [],
+  };
+  for (const method of methods) {
+    if (method.preferred) {
+      methodsByKind[method.kind].unshift(method);
+    } else {
+      methodsByKind[method.kind].push(method);
+    }
+  }
+  return methodsByKind;
+}
+
+function createCustomKey(
+  field: CustomField,
+  value: CustomValue,
+): string | number {
+  if (Array.isArray(value)) {
+    return value.map(foldText).join(VALUE_SEPARATOR);
+  }
+  if (typeof value !== 'string') {
+    return Number(value);
+  }
+  return field.type === 'datetime' ? value : foldText(value);
+}
+
+export function createSearchRow(
+  contact: ContactWithMethods,
+  customFields: CustomField[],
+): SearchRow {
+  const { phone, email, url, address } = groupMethodsByKind(contact.methods);
+  const name = createTextKey(formatDisplayName(contact));
+  const middleName = createTextKey(contact.middleName);
+  const company = createTextKey(contact.company);
+  const title = createTextKey(contact.title);
+  const phoneKey = createMethodsKey(phone, formatMethodValue);
+  const emailKey = createMethodsKey(email, formatMethodValue);
+  const urlKey = createMethodsKey(url, formatMethodValue);
+  const addressKey = createMethodsKey(address, formatMethodValue);
+  const searchableValues: SqlValue[] = [
+    name,
+    middleName,
+    company,
+    title,
+    phoneKey,
+    emailKey,
+    urlKey,
+    addressKey,
+  ];
+
+  const customKeys: Record<string, string | number> = {};
+  for (const field of customFields) {
+    const value = readCustomValue(field, contact.custom);
+    if (value === null) {
+      continue;
+    }
+    const key = createCustomKey(field, value);
+    customKeys[field.id] = key;
+    if (field.type !== 'bool') {
+      searchableValues.push(
+        field.type === 'datetime' ? formatLocalIsoDateTime(key) : key,
+      );
+    }
+  }
+
+  return {
+    keys: [
+      contact.id,
+      contact.listId,
+      contact.deletedAt,
+      contact.createdAt,
+      contact.updatedAt,
+      contact.photoRef,
+      createTextKey(getSortName(contact)),
+      name,
+      createTextKey(contact.givenName),
+      middleName,
+      createTextKey(contact.familyName),
+      company,
+      title,
+      phoneKey,
+      createMethodsKey(phone, method => extractDigits(method.value)),
+      emailKey,
+      urlKey,
+      addressKey,
+      createMethodsKey(address, method => method.city),
+      createMethodsKey(address, method => method.region),
+      createMethodsKey(address, method => method.postcode),
+      createMethodsKey(address, method => method.country),
+      JSON.stringify(customKeys),
+    ],
+    fieldsText: searchableValues
+      .filter(value => value !== null)
+      .join(VALUE_SEPARATOR),
+    notesText: createTextKey(extractPlainText(contact.notesRich)),
+  };
+}
