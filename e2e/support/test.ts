@@ -4,6 +4,7 @@ import {
   type BrowserContext,
   type Page,
 } from '@playwright/test';
+import { startGoServer, type GoServer } from '../../dev/server/startGoServer';
 import { SERVER_URL_STORAGE_KEY } from '../../dev/standIns/previewSettings';
 import { openApp } from './app';
 import { VIEWPORTS, type WidthClass } from './viewports';
@@ -11,7 +12,10 @@ import { VIEWPORTS, type WidthClass } from './viewports';
 interface DeviceOptions {
   /** The window's width. Set it with `test.use({ widthClass: 'desktop' })`. */
   widthClass: WidthClass;
-  /** The sync server that Settings starts with. */
+  /**
+   * The sync server that Settings starts with. For the real one:
+   * `test.use({ serverUrl: ({ goServer }, provide) => provide(goServer.url) })`.
+   */
   serverUrl: string;
 }
 
@@ -20,6 +24,11 @@ interface Fixtures extends DeviceOptions {
   pageErrors: Error[];
   /** Opens a fresh app on one more device, which has its own storage. */
   openDevice(options?: Partial<DeviceOptions>): Promise<Page>;
+}
+
+interface WorkerFixtures {
+  /** The Go server, started on first use and shared by the tests of one worker. */
+  goServer: GoServer;
 }
 
 async function startDevice(page: Page, serverUrl: string, errors: Error[]) {
@@ -36,7 +45,18 @@ async function startDevice(page: Page, serverUrl: string, errors: Error[]) {
 }
 
 /** Playwright's `test`, whose `page` shows a freshly installed app. */
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  goServer: [
+    async ({}, provide, { project }) => {
+      const server = await startGoServer({
+        ALLOWED_ORIGINS: project.use.baseURL ?? '',
+      });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 300_000 },
+  ],
+
   widthClass: ['phone', { option: true }],
   serverUrl: ['', { option: true }],
   viewport: ({ widthClass }, provide) => provide(VIEWPORTS[widthClass]),
