@@ -1,0 +1,5 @@
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ImportScreen(_props: ScreenProps<'Import'>) {
+  return null;
+}
