@@ -1,0 +1,55 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  createThemedStyles,
+  getTintByIndex,
+  getTintByKey,
+  NEUTRAL_TINT_INDEX,
+  useTheme,
+} from '../../theme';
+import { Text, type TextProps } from './Text';
+
+export interface TagProps {
+  label: TextProps['children'];
+  /** Picks the tint by position. Without it and `tintKey`, the tag is grey. */
+  tintIndex?: number;
+  /** Picks a stable tint from a string such as an id. */
+  tintKey?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A small tinted label for a choice or a group; place it in a row. */
+export function Tag({
+  label,
+  tintIndex = NEUTRAL_TINT_INDEX,
+  tintKey,
+  style,
+}: TagProps) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const tint =
+    tintKey === undefined
+      ? getTintByIndex(theme, tintIndex)
+      : getTintByKey(theme, tintKey);
+  return (
+    <View style={[styles.tag, { backgroundColor: tint.fill }, style]}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        numberOfLines={1}
+        style={{ color: tint.text }}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  tag: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radii.sm,
+  },
+}));
