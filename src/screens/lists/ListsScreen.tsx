@@ -1,5 +1,77 @@
+import { QueryContent } from '../../components/QueryContent';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ProgressDialog,
+  Screen,
+} from '../../components/ui';
+import { useLists } from '../../hooks/useLists';
+import { useTask } from '../../hooks/useTask';
+import { useWidthClass } from '../../hooks/useWidthClass';
 import type { ScreenProps } from '../../navigation/routes';
+import { ActiveListSection, DeletedListSection } from './ListSections';
+import { useListActions } from './useListActions';
 
-export function ListsScreen(_props: ScreenProps<'Lists'>) {
-  return null;
+export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
+  const query = useLists();
+  const duplication = useTask();
+  const activeLists = query.data?.filter(list => list.deletedAt === null) ?? [];
+  const actions = useListActions(activeLists, duplication);
+  const isPhone = useWidthClass() === 'phone';
+  const newListButton = (
+    <Button
+      size={isPhone ? 'large' : 'medium'}
+      icon="plus"
+      label="New list"
+      onPress={actions.create}
+    />
+  );
+  const openImport = () => navigation.navigate('Import', {});
+
+  return (
+    <Screen
+      title="Lists"
+      hasLargeTitle
+      actions={
+        <>
+          <IconButton
+            icon="tray-arrow-down"
+            label="Import into a new list"
+            onPress={openImport}
+          />
+          <IconButton
+            icon="cog-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+      footer={newListButton}
+    >
+      <QueryContent query={query}>
+        {lists => (
+          <>
+            {activeLists.length > 0 ? (
+              <ActiveListSection lists={activeLists} actions={actions} />
+            ) : (
+              <EmptyState
+                icon="book-account-outline"
+                title="Create your first list"
+                message="A list holds contacts with their own fields and groups, such as work, family or a club."
+                action={{ label: 'Import contacts', onPress: openImport }}
+              />
+            )}
+            <DeletedListSection lists={lists} actions={actions} />
+          </>
+        )}
+      </QueryContent>
+      <ProgressDialog
+        visible={duplication.progress !== null}
+        title="Duplicating the list"
+        progress={duplication.progress ?? 1}
+        onCancel={duplication.cancel}
+      />
+    </Screen>
+  );
 }

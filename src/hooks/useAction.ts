@@ -1,0 +1,41 @@
+import { useCallback } from 'react';
+import { useToast } from '../components/ui';
+import { useServices } from '../context/ServicesContext';
+import type { RecordChange } from '../domain/record';
+
+export type RunAction = (
+  write: () => Promise<RecordChange[]>,
+  message?: string | ((changes: RecordChange[]) => string),
+) => Promise<boolean>;
+
+/**
+ * Returns a stable function that runs `write` and resolves to whether it succeeded.
+ * A failure shows an error toast. With `message`, a success shows it in a toast with Undo.
+ */
+export function useAction(): RunAction {
+  const { records } = useServices();
+  const { showToast, showError } = useToast();
+  return useCallback(
+    async (write, message) => {
+      try {
+        const changes = await write();
+        if (message !== undefined) {
+          const undoAction = {
+            label: 'Undo',
+            onPress: () =>
+              records.undo(changes).catch(error => showError(error)),
+          };
+          showToast(
+            typeof message === 'string' ? message : message(changes),
+            changes.length > 0 ? undoAction : undefined,
+          );
+        }
+        return true;
+      } catch (error) {
+        showError(error);
+        return false;
+      }
+    },
+    [records, showToast, showError],
+  );
+}
