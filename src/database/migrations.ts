@@ -42,6 +42,7 @@ export const MIGRATIONS: string[][] = [
       updated_at INTEGER NOT NULL,
       photo_ref TEXT,
       sort_name TEXT,
+      tie_key TEXT NOT NULL,
       name TEXT,
       given_name TEXT,
       middle_name TEXT,
@@ -57,9 +58,10 @@ export const MIGRATIONS: string[][] = [
       region TEXT,
       postcode TEXT,
       country TEXT,
-      custom TEXT NOT NULL
+      custom BLOB NOT NULL
     )`,
-    'CREATE INDEX contact_keys_by_name ON contact_keys (list_id, deleted_at, sort_name, family_name, given_name, contact_id)',
+    'CREATE INDEX contact_keys_by_name ON contact_keys (list_id, deleted_at, sort_name, tie_key, contact_id)',
+    'CREATE INDEX contact_keys_by_list ON contact_keys (list_id, deleted_at)',
     'CREATE TABLE contact_text (row_id INTEGER PRIMARY KEY, fields TEXT NOT NULL, notes TEXT)',
   ],
 ];

@@ -10,11 +10,14 @@ import { createSearchRow, KEY_COLUMNS, SearchRow } from './searchKeys';
 /** Bounds the time between two statements, during which the JavaScript thread is busy. */
 const BATCH_SIZE = 200;
 
+// Reading a member of JSONB parses nothing.
+const KEY_VALUES = KEY_COLUMNS.map((column, index) =>
+  column === 'custom' ? `jsonb(value ->> ${index})` : `value ->> ${index}`,
+);
+
 const UPSERT_KEYS = `
   INSERT INTO contact_keys (${KEY_COLUMNS.join(', ')})
-  SELECT ${KEY_COLUMNS.map((_, index) => `value ->> ${index}`).join(
-    ', ',
-  )} FROM json_each(?) WHERE true
+  SELECT ${KEY_VALUES.join(', ')} FROM json_each(?) WHERE true
   ON CONFLICT (contact_id) DO UPDATE SET ${KEY_COLUMNS.slice(1)
     .map(column => `${column} = excluded.${column}`)
     .join(', ')}`;

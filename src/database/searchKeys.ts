@@ -15,6 +15,8 @@ import type { ContactWithMethods } from './contactQueries';
 /** Separates the values of a multi-valued key, preferred value first. Folded text never contains it. */
 export const VALUE_SEPARATOR = '\x1f';
 
+const LAST_CODE_POINT = '\u{10ffff}';
+
 /** The columns of `contact_keys`, in the order of `SearchRow.keys`. */
 export const KEY_COLUMNS = [
   'contact_id',
@@ -24,6 +26,7 @@ export const KEY_COLUMNS = [
   'updated_at',
   'photo_ref',
   'sort_name',
+  'tie_key',
   'name',
   'given_name',
   'middle_name',
@@ -90,7 +93,15 @@ function createCustomKey(
   if (typeof value !== 'string') {
     return Number(value);
   }
-  return field.type === 'datetime' ? value : foldText(value);
+  return field.type === 'datetime' ? Date.parse(value) : foldText(value);
+}
+
+/** Returns a key that orders by family name, then by given name, each with an empty one last. */
+function createTieKey(
+  familyName: string | null,
+  givenName: string | null,
+): string {
+  return `${familyName ?? LAST_CODE_POINT}\x01${givenName ?? LAST_CODE_POINT}`;
 }
 
 export function createSearchRow(
@@ -99,6 +110,8 @@ export function createSearchRow(
 ): SearchRow {
   const { phone, email, url, address } = groupMethodsByKind(contact.methods);
   const name = createTextKey(formatDisplayName(contact));
+  const givenName = createTextKey(contact.givenName);
+  const familyName = createTextKey(contact.familyName);
   const middleName = createTextKey(contact.middleName);
   const company = createTextKey(contact.company);
   const title = createTextKey(contact.title);
@@ -141,10 +154,11 @@ export function createSearchRow(
       contact.updatedAt,
       contact.photoRef,
       createTextKey(getSortName(contact)),
+      createTieKey(familyName, givenName),
       name,
-      createTextKey(contact.givenName),
+      givenName,
       middleName,
-      createTextKey(contact.familyName),
+      familyName,
       company,
       title,
       phoneKey,

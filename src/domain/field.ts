@@ -64,3 +64,10 @@ export function listFields(customFields: CustomField[]): Field[] {
     })),
   ];
 }
+
+export function findField(
+  fields: Field[],
+  fieldKey: string | null,
+): Field | undefined {
+  return fields.find(field => field.key === fieldKey);
+}

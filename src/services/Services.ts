@@ -2,6 +2,7 @@ import type { Database } from '../database/Database';
 import { openDatabase } from '../database/openDatabase';
 import { RecordWriter } from '../database/RecordWriter';
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
+import { ViewCache } from '../repositories/view/ViewCache';
 import { createIdGenerator } from './createIdGenerator';
 import { PhotoStore } from './PhotoStore';
 
@@ -12,6 +13,7 @@ export interface Services {
   createId(): string;
   database: Database;
   records: RecordWriter;
+  views: ViewCache;
   photos: PhotoStore;
 }
 
@@ -33,5 +35,6 @@ export async function openServices(
   await photos.createDirectory();
   const database = await openDatabase(adapters.sql);
   const records = new RecordWriter(database, deviceId, adapters.clock);
-  return { adapters, deviceId, createId, database, records, photos };
+  const views = new ViewCache(records);
+  return { adapters, deviceId, createId, database, records, views, photos };
 }

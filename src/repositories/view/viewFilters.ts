@@ -1,0 +1,119 @@
+import type { SqlExecutor } from '../../database/Database';
+import { findField } from '../../domain/field';
+import type { ListSchema } from '../../domain/list';
+import { isNarrowerWord, splitSearchWords } from '../../domain/quickSearch';
+import type { ViewState } from '../../domain/view';
+import { buildConditionSetPredicate } from './conditionPredicates';
+import { buildSql, SqlFragment } from './SqlFragment';
+import {
+  buildAllFieldsPredicate,
+  buildMembershipPredicate,
+  buildTextPredicate,
+} from './textPredicates';
+
+/** One test that a contact must pass. A view's filters run one after another, each on the rows that are left. */
+export interface ViewFilter {
+  /** Equal for two filters that differ at most in `word`. */
+  key: string;
+  /** The word of a quick search filter, otherwise empty. */
+  word: string;
+  buildPredicate(): SqlFragment;
+}
+
+export function listViewFilters(
+  schema: ListSchema,
+  { groupId, markedOnly, advancedSearch, quickText, quickFieldKey }: ViewState,
+): ViewFilter[] {
+  const filters: ViewFilter[] = [];
+  if (markedOnly) {
+    filters.push({
+      key: 'marked',
+      word: '',
+      buildPredicate: () =>
+        buildSql`k.contact_id IN (SELECT id FROM records INDEXED BY records_by_list
+          WHERE list_id = ${schema.list.id} AND type = 'contact_mark')`,
+    });
+  }
+  if (groupId !== null) {
+    filters.push({
+      key: `group ${groupId}`,
+      word: '',
+      buildPredicate: () =>
+        buildMembershipPredicate(
+          schema.groups.filter(group => group.id === groupId),
+        ),
+    });
+  }
+  if (advancedSearch !== null && advancedSearch.conditions.length > 0) {
+    filters.push({
+      key: `conditions ${JSON.stringify(advancedSearch)}`,
+      word: '',
+      buildPredicate: () => buildConditionSetPredicate(schema, advancedSearch),
+    });
+  }
+  // A scope whose field was deleted falls back to all fields.
+  const scope = findField(schema.fields, quickFieldKey);
+  for (const word of splitSearchWords(quickText)) {
+    filters.push({
+      key: `word ${scope?.key ?? ''}`,
+      word,
+      buildPredicate: () =>
+        scope
+          ? buildTextPredicate(scope, schema.groups, 'contains', word)
+          : buildAllFieldsPredicate(word),
+    });
+  }
+  return filters;
+}
+
+/** Returns whether every contact that passes `filter` also passes `otherFilter`. */
+export function impliesFilter(
+  filter: ViewFilter,
+  otherFilter: ViewFilter,
+): boolean {
+  return (
+    filter.key === otherFilter.key &&
+    isNarrowerWord(filter.word, otherFilter.word)
+  );
+}
+
+async function applyFilter(
+  sql: SqlExecutor,
+  listId: string,
+  filter: ViewFilter,
+  candidateRowIds: number[] | null,
+): Promise<number[]> {
+  // SQLite omits the join when the predicate reads nothing from `t`.
+  const textJoin = buildSql`LEFT JOIN contact_text t ON t.row_id = k.row_id`;
+  const source = candidateRowIds
+    ? buildSql`json_each(${JSON.stringify(candidateRowIds)}) candidates
+        CROSS JOIN contact_keys k ON k.row_id = candidates.value ${textJoin} WHERE`
+    : buildSql`contact_keys k INDEXED BY contact_keys_by_list ${textJoin}
+        WHERE k.list_id = ${listId} AND k.deleted_at IS NULL AND`;
+  const statement = buildSql`SELECT json_group_array(k.row_id) AS rowIds FROM ${source} ${filter.buildPredicate()}`;
+  const [{ rowIds }] = await sql.query<{ rowIds: string }>(
+    statement.text,
+    statement.parameters,
+  );
+  return JSON.parse(rowIds);
+}
+
+/**
+ * Returns the `row_id`s among `candidateRowIds` that pass all `filters`.
+ * Null, as the argument or the result, stands for every contact of the list that is not deleted.
+ */
+export async function applyFilters(
+  sql: SqlExecutor,
+  listId: string,
+  filters: ViewFilter[],
+  candidateRowIds: number[] | null = null,
+): Promise<number[] | null> {
+  let rowIds = candidateRowIds;
+  for (const filter of filters) {
+    if (rowIds?.length === 0) {
+      break;
+    }
+    rowIds = await applyFilter(sql, listId, filter, rowIds);
+  }
+  return rowIds;
+}
