@@ -1,0 +1,105 @@
+import type { SqlExecutor } from '../../database/Database';
+import { getPayload } from '../../database/recordQueries';
+import {
+  ContactEdit,
+  hasChanges,
+  normalizeDraft,
+} from '../../domain/contactEdit';
+import { createEditWrites } from '../../domain/contactEditWrites';
+import {
+  ContactErrors,
+  validateContactEdit,
+} from '../../domain/contactValidation';
+import type { CustomField } from '../../domain/customField';
+import { UserError } from '../../domain/errors';
+import type { Locale } from '../../domain/locale';
+import type { RecordWrite } from '../../domain/record';
+import {
+  createContactWrites,
+  createMethodWrite,
+} from '../../domain/recordWrites';
+import { extractPlainText } from '../../formats/notes/plainText';
+import { getContact } from '../../repositories/ContactRepository';
+import { removeStoredEdit } from '../../repositories/DraftRepository';
+import { getCustomFields } from '../../repositories/ListRepository';
+import type { Services } from '../../services/Services';
+import { requireListCapacity } from './AddContactsUseCase';
+
+/** Returns the errors that keep `edit` from being saved. */
+export function getContactErrors(
+  edit: ContactEdit,
+  customFields: CustomField[],
+  locale: Locale,
+): ContactErrors {
+  const notesText = extractPlainText(edit.draft.notesRich);
+  return validateContactEdit(edit, notesText, customFields, locale);
+}
+
+async function requireValidEdit(
+  sql: SqlExecutor,
+  edit: ContactEdit,
+  locale: Locale,
+): Promise<void> {
+  const list = await getPayload(sql, 'contact_list', edit.listId);
+  if (list?.deletedAt !== null) {
+    throw new UserError(
+      'This list was deleted on another device. Restore the list, then save again.',
+    );
+  }
+  const customFields = await getCustomFields(sql, edit.listId);
+  const [message] = Object.values(getContactErrors(edit, customFields, locale));
+  if (message !== undefined) {
+    throw new UserError(message);
+  }
+}
+
+/** Returns all records of a contact that is new, or that was purged while the editor was open. */
+function createFullWrites(
+  services: Services,
+  { listId, original, draft }: ContactEdit,
+  id: string,
+): RecordWrite[] {
+  const { methods, ...content } = normalizeDraft(draft);
+  const createdAt = original?.createdAt ?? services.adapters.clock.now();
+  return [
+    ...createContactWrites(
+      { id, listId, createdAt, content: { ...content, methods: [] } },
+      services.createId,
+    ),
+    // Methods keep their ids, so those that a purge has not reached yet are not doubled.
+    ...methods.map((method, order) =>
+      createMethodWrite(method.id, id, method, order),
+    ),
+  ];
+}
+
+/**
+ * Validates `edit`, applies it to the stored contact, removes its stored draft and returns the contact's id.
+ * An edit brings back a contact that was deleted or purged meanwhile. Build one with `createContactEdit`.
+ */
+export async function saveContact(
+  services: Services,
+  edit: ContactEdit,
+): Promise<string> {
+  const { listId, original, draft } = edit;
+  const contactId = original?.id ?? services.createId();
+  await services.records.runTransaction(async transaction => {
+    await requireValidEdit(transaction, edit, services.adapters.locale);
+    await removeStoredEdit(transaction, edit);
+    if (original && !hasChanges(edit)) {
+      return;
+    }
+    const current = original && (await getContact(transaction, contactId));
+    if (current?.deletedAt !== null) {
+      await requireListCapacity(transaction, listId, 1);
+    }
+    if (!current) {
+      await transaction.write(createFullWrites(services, edit, contactId));
+    }
+    if (original) {
+      const stored = current ?? original;
+      await transaction.write(createEditWrites(original, draft, stored));
+    }
+  });
+  return contactId;
+}
