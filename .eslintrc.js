@@ -37,7 +37,7 @@ module.exports = {
   ignorePatterns: [
     'android/',
     'ios/',
-    'server/',
+    '/server/',
     'dev/preview/dist/',
     'src/api/schema.d.ts',
   ],
