@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 export * from './app';
 export * from './files';
+export * from './lists';
 export * from './screenshots';
 export * from './test';
 export * from './touch';
