@@ -1,15 +1,17 @@
 import { createRoot } from 'react-dom/client';
+import { KithbookApp } from '../../src/KithbookApp';
 import { createPreviewAdapters } from '../standIns/createPreviewAdapters';
 import { createStandInState } from '../standIns/StandInState';
+import { DevTools } from './DevTools';
 
 async function startPreview() {
-  const state = createStandInState();
-  const adapters = await createPreviewAdapters(state);
-  const connection = await adapters.sql.open();
+  const standIns = createStandInState();
+  const adapters = await createPreviewAdapters(standIns);
   createRoot(document.getElementById('root')!).render(
-    <main>{JSON.stringify(await connection.execute('SELECT 1', []))}</main>,
+    <KithbookApp adapters={adapters}>
+      <DevTools standIns={standIns} />
+    </KithbookApp>,
   );
-  window.kithbookDev = state;
 }
 
 startPreview();

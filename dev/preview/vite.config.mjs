@@ -39,7 +39,7 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
-      checks: { moduleLevelDirective: false },
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },
   worker: {
