@@ -20,6 +20,8 @@ export const LIGHT_COLORS = {
   accent: '#2463EB',
   onAccent: '#FFFFFF',
   accentTint: '#EAF1FE',
+  /** `accentTint` on white, but translucent so that it also shows on `groupedBackground`. */
+  accentFill: 'rgba(36, 99, 235, 0.095)',
   onAccentTint: '#1D4FD7',
   success: '#166534',
   successTint: '#DCFCE7',
@@ -62,6 +64,7 @@ export const DARK_COLORS: ThemeColors = {
   accent: '#61A6FA',
   onAccent: '#0B1220',
   accentTint: '#182742',
+  accentFill: '#182742',
   onAccentTint: '#93C5FD',
   success: '#4ADE80',
   successTint: '#14301F',

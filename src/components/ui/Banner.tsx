@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 const TONES = {
   neutral: { fill: 'card', color: 'muted', icon: 'information-outline' },
   info: {
-    fill: 'accentTint',
+    fill: 'accentFill',
     color: 'onAccentTint',
     icon: 'information-outline',
   },

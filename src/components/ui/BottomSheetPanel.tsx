@@ -25,6 +25,11 @@ export interface PanelProps {
   children: ReactNode;
 }
 
+interface BottomSheetPanelProps extends PanelProps {
+  /** Lets a swipe on the body, not only on the header, close the sheet. It competes with drags in the body. */
+  isBodySwipeable?: boolean;
+}
+
 /** BottomSheet takes its handle and footer as component types, which must be stable, so their content arrives by context. */
 const SlotsContext = createContext<Pick<PanelProps, 'header' | 'footer'>>({});
 
@@ -33,12 +38,13 @@ export function BottomSheetPanel({
   header,
   footer,
   onClose,
+  isBodySwipeable = false,
   children,
-}: PanelProps) {
+}: BottomSheetPanelProps) {
   const insets = useSafeAreaInsets();
   const { spacing } = useTheme();
-  const scrollContainer = useScrollContainer();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollContainer = useScrollContainer(footer ? footerHeight : 0);
   const footerBar = footer ? (
     <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
       <IsAtWindowBottomContext value>
@@ -60,6 +66,9 @@ export function BottomSheetPanel({
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        enableContentPanningGesture={isBodySwipeable}
         activeOffsetY={[-8, 8]}
         topInset={insets.top + spacing.xl}
         animationConfigs={ANIMATION_CONFIG}

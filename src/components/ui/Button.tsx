@@ -6,7 +6,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANT_COLORS = {
   primary: { fill: 'accent', text: 'onAccent' },
-  tinted: { fill: 'accentTint', text: 'onAccentTint' },
+  tinted: { fill: 'accentFill', text: 'onAccentTint' },
   plain: { fill: null, text: 'accent' },
   destructive: { fill: 'danger', text: 'onDanger' },
   plainDestructive: { fill: null, text: 'danger' },

@@ -64,10 +64,11 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.full,
     borderWidth: sizes.hairline,
     borderColor: colors.border,
+    backgroundColor: colors.background,
   },
   selected: {
-    backgroundColor: colors.accentTint,
-    borderColor: colors.accentTint,
+    backgroundColor: colors.accentFill,
+    borderColor: 'transparent',
   },
   label: { flexShrink: 1 },
 }));

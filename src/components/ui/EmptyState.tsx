@@ -68,7 +68,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     marginBottom: spacing.sm,
     borderRadius: radii.full,
   },
-  accent: { backgroundColor: colors.accentTint },
+  accent: { backgroundColor: colors.accentFill },
   success: { backgroundColor: colors.successTint },
   danger: { backgroundColor: colors.dangerTint },
   text: { maxWidth: 300 },

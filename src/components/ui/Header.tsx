@@ -56,7 +56,7 @@ export function Header({
 
   if (onCancel) {
     return (
-      <View style={styles.bar}>
+      <View style={[styles.bar, styles.editorBar]}>
         <View style={styles.side}>
           <Touchable onPress={onCancel} style={styles.cancel}>
             <Text
@@ -110,8 +110,10 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  trailingSide: { justifyContent: 'flex-end', right: 10 },
+  trailingSide: { justifyContent: 'flex-end' },
+  editorBar: { paddingHorizontal: spacing.lg },
   cancel: {
+    marginLeft: -10,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: 10,

@@ -2,8 +2,7 @@ import { createThemedStyles, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface IconButtonProps
-  extends Omit<TouchableProps, 'children' | 'feedback'> {
+export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   /** The accessible name. */
   label: string;
@@ -49,5 +48,5 @@ const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
     justifyContent: 'center',
     borderRadius: radii.lg,
   },
-  selected: { backgroundColor: colors.accentTint },
+  selected: { backgroundColor: colors.accentFill },
 }));

@@ -107,7 +107,7 @@ export function Menu({
       onDismissed={runSelectedItem}
     >
       {isPhone ? (
-        <BottomSheetPanel header={header} onClose={onClose}>
+        <BottomSheetPanel isBodySwipeable header={header} onClose={onClose}>
           <View role="menu" style={styles.sheetBody}>
             {filledSections.map((section, index) => (
               <View key={index}>

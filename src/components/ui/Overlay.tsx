@@ -3,6 +3,7 @@ import {
   useEffect,
   useId,
   useLayoutEffect,
+  useReducer,
   useRef,
   useState,
   useSyncExternalStore,
@@ -12,7 +13,10 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { OverlayHost } from './OverlayHost';
-import { useOverlayStore } from './overlayStore';
+import { getTopOverlayId, useOverlayStore } from './overlayStore';
+
+/** iOS reports no dismissal for a modal that it refused to present. */
+const DISMISSAL_TIMEOUT_MS = 1000;
 
 export interface OverlayProps {
   visible: boolean;
@@ -20,20 +24,32 @@ export interface OverlayProps {
   label: string;
   /** Called on Android back and Escape. */
   onClose: () => void;
+  /** Called once the overlay is on screen and can take the keyboard focus. */
+  onShow?: () => void;
   /** Called once the platform has removed the overlay; iOS can present a system sheet only from then on. */
   onDismissed?: () => void;
   children: ReactNode;
 }
 
-/** A transparent modal layer above every route and the keyboard, on which Sheet, Dialog and drawers are built. */
+/**
+ * A transparent modal layer above every route, on which Sheet, Dialog and drawers are built.
+ * Render an overlay that opens above another among that one's children, as iOS requires.
+ */
 export function Overlay({
   visible,
   label,
   onClose,
+  onShow,
   onDismissed,
   children,
 }: OverlayProps) {
   const store = useOverlayStore();
+  const id = useId();
+  const [modalKey, remountModal] = useReducer((key: number) => key + 1, 0);
+  const isCovered = useSyncExternalStore(
+    store.subscribe,
+    () => visible && (getTopOverlayId(store.getState().hosts) ?? id) !== id,
+  );
   const [isPresented, setIsPresented] = useState(false);
   const isWaiting = useSyncExternalStore(
     store.subscribe,
@@ -55,15 +71,23 @@ export function Overlay({
   const isOpen = visible && isPresented;
   return (
     <Modal
+      key={modalKey}
+      aria-hidden={isCovered}
       visible={isOpen}
       aria-label={label}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={onShow}
       onRequestClose={onClose}
     >
-      <OverlayContent isOpen={isOpen} onUnmount={notifyDismissed}>
+      <OverlayContent
+        id={id}
+        onDismissalTimeout={remountModal}
+        isOpen={isOpen}
+        onUnmount={notifyDismissed}
+      >
         {children}
       </OverlayContent>
     </Modal>
@@ -71,19 +95,33 @@ export function Overlay({
 }
 
 interface OverlayContentProps {
+  id: string;
+  onDismissalTimeout: () => void;
   isOpen: boolean;
   onUnmount: () => void;
   children: ReactNode;
 }
 
 /** Modal unmounts its content only after the native dismissal, so the unmount marks that moment on every platform. */
-function OverlayContent({ isOpen, onUnmount, children }: OverlayContentProps) {
-  const id = useId();
+function OverlayContent({
+  id,
+  onDismissalTimeout,
+  isOpen,
+  onUnmount,
+  children,
+}: OverlayContentProps) {
   const store = useOverlayStore();
-  useLayoutEffect(
-    () => (isOpen ? undefined : store.markClosing(id)),
-    [store, id, isOpen],
-  );
+  useLayoutEffect(() => {
+    if (isOpen) {
+      return;
+    }
+    const unmarkClosing = store.markClosing(id);
+    const timeoutId = setTimeout(onDismissalTimeout, DISMISSAL_TIMEOUT_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      unmarkClosing();
+    };
+  }, [store, id, isOpen, onDismissalTimeout]);
 
   useEffect(() => onUnmount, [onUnmount]);
 
@@ -92,7 +130,7 @@ function OverlayContent({ isOpen, onUnmount, children }: OverlayContentProps) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>{children}</View>
       </KeyboardAvoidingView>
-      {isOpen && <OverlayHost kind="overlay" />}
+      {isOpen && <OverlayHost kind="overlay" hostId={id} />}
     </GestureHandlerRootView>
   );
 }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { describeError } from '../../domain/errors';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -45,6 +46,16 @@ export function PromptDialog({
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [result, setResult] = useState<string | null>();
 
+  const [isShown, setIsShown] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+
+  // `autoFocus` runs before the modal's window has the focus, which leaves the keyboard closed.
+  useEffect(() => {
+    if (isShown) {
+      inputRef.current?.focus();
+    }
+  }, [isShown]);
+
   async function submitText() {
     const validationError = validate?.(text) ?? null;
     setError(validationError);
@@ -73,6 +84,7 @@ export function PromptDialog({
       title={title}
       message={message}
       isScrimPressable={text === initialValue}
+      onShow={() => setIsShown(true)}
       onClose={cancelPrompt}
       onDismissed={() => result !== undefined && onResult(result)}
       actions={
@@ -91,7 +103,7 @@ export function PromptDialog({
         label={label}
         value={text}
         error={error}
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         enterKeyHint="done"
         submitBehavior="submit"

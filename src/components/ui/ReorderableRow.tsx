@@ -13,6 +13,7 @@ import { getShiftDirection } from './reorderGeometry';
 import { useOverlay } from './useOverlay';
 import { NO_INDEX, type ReorderDrag } from './useReorderDrag';
 
+const PRESS_SUPPRESSION_MS = 100;
 const ACCESSIBILITY_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
@@ -61,8 +62,15 @@ export function ReorderableRow({
     onDragStart();
   }
 
+  function finishDrag(targetIndex: number) {
+    onMove(targetIndex);
+    setTimeout(() => {
+      hasDraggedRef.current = false;
+    }, PRESS_SUPPRESSION_MS);
+  }
+
   const pan = Gesture.Pan()
-    .withTestId(`reorder-${label}`)
+
     .minDistance(3)
     .onBegin(event => {
       startY.set(event.absoluteY);
@@ -77,7 +85,7 @@ export function ReorderableRow({
       pointerY.set(event.absoluteY);
     })
     .onEnd((_event, isCompleted) => {
-      scheduleOnRN(onMove, isCompleted ? toIndex.get() : index);
+      scheduleOnRN(finishDrag, isCompleted ? toIndex.get() : index);
     });
 
   const offsetStyle = useAnimatedStyle(() => {
@@ -116,6 +124,7 @@ export function ReorderableRow({
             <IconButton
               ref={menu.triggerProps.ref}
               icon="drag"
+              feedback="opacity"
               color="muted"
               label={`Reorder ${label}`}
               accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -124,9 +133,6 @@ export function ReorderableRow({
                   index + (event.nativeEvent.actionName === 'moveUp' ? -1 : 1),
                 )
               }
-              onPressIn={() => {
-                hasDraggedRef.current = false;
-              }}
               onPress={() => !hasDraggedRef.current && menu.open()}
             />
           </View>

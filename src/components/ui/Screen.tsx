@@ -21,6 +21,8 @@ const IsInScreenContext = createContext(false);
 export interface ScreenProps extends HeaderProps {
   /** Makes the screen a centred dialog at tablet and desktop width: 480, 620 or 960 wide. */
   dialogSize?: keyof typeof DIALOG_SIZES;
+  /** Centres a full-window screen in a column of at most this width. */
+  maxWidth?: number;
   /** 'scroll' (default) pads and spaces its children; 'plain' is a bare flex container for a virtualised list. */
   body?: 'scroll' | 'plain';
   background?: 'grouped' | 'plain';
@@ -35,6 +37,7 @@ export interface ScreenProps extends HeaderProps {
 /** The frame of a route: header, body, footer and safe areas. Its tree is the same at every width, so a resize keeps state. */
 export function Screen({
   dialogSize,
+  maxWidth,
   body = 'scroll',
   background = 'grouped',
   toolbar,
@@ -62,6 +65,7 @@ export function Screen({
         },
       ]
     : !isNested && {
+        maxWidth,
         paddingTop: insets.top,
         paddingLeft: insets.left,
         paddingRight: insets.right,
@@ -74,13 +78,13 @@ export function Screen({
         enabled={
           !isNested && isFocused && (isDialog || body === 'plain' || !!footer)
         }
-        style={[styles.fill, isDialog && styles.centered]}
+        style={[styles.fill, styles.centered]}
       >
         <View
           role={isDialog ? 'dialog' : undefined}
           aria-modal={isDialog || undefined}
           aria-label={isDialog ? headerProps.title : undefined}
-          style={[styles.fill, styles[background], frameStyle]}
+          style={[styles.frame, styles[background], frameStyle]}
         >
           <IsInScreenContext value>
             <IsAtWindowBottomContext value={!isDialog}>
@@ -114,8 +118,8 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   plain: { backgroundColor: colors.background },
   scrim: { backgroundColor: colors.scrim, paddingHorizontal: spacing.xl },
   centered: { alignItems: 'center', justifyContent: 'center' },
+  frame: { flex: 1, width: '100%' },
   dialog: {
-    width: '100%',
     paddingTop: spacing.sm,
     borderRadius: radii.xl,
     overflow: 'hidden',

@@ -6,19 +6,25 @@ export interface ScrimProps {
   isTransparent?: boolean;
 }
 
-/** The backdrop of an Overlay. It takes no focus: the keyboard and screen readers close with Escape or back. */
+/** The backdrop of an Overlay. It is no tab stop: the keyboard and screen readers close with Escape or back. */
 export function Scrim({ onPress, isTransparent }: ScrimProps) {
   const styles = useStyles();
   return (
     <View
       testID="scrim"
+      tabIndex={-1}
       onStartShouldSetResponder={() => true}
       onResponderRelease={onPress}
-      style={[StyleSheet.absoluteFill, !isTransparent && styles.dimmed]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.base,
+        !isTransparent && styles.dimmed,
+      ]}
     />
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  base: { outlineStyle: 'solid', outlineWidth: 0 },
   dimmed: { backgroundColor: colors.scrim },
 }));

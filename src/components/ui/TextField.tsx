@@ -36,8 +36,8 @@ export function TextField({
   const { typography } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
-  // The input extends under the label, so the whole frame is its touch target.
-  const paddingTop =
+  // A single-line input extends under the label, so the whole frame is its touch target.
+  const labelHeight =
     VERTICAL_PADDING + 2 + typography.caption.lineHeight * fontScale;
   const isOutlined = variant === 'outlined';
   return (
@@ -73,8 +73,9 @@ export function TextField({
           }}
           style={[
             styles.input,
-            inputProps.multiline && styles.multiline,
-            { paddingTop },
+            inputProps.multiline
+              ? [styles.multiline, { marginTop: labelHeight }]
+              : { paddingTop: labelHeight },
           ]}
         />
         {trailing}
@@ -113,5 +114,5 @@ const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
     paddingHorizontal: sizes.rowPadding,
     paddingBottom: VERTICAL_PADDING,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { minHeight: 80, textAlignVertical: 'top' },
 }));

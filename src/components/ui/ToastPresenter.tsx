@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { createThemedStyles, useTheme } from '../../theme';
@@ -23,6 +24,7 @@ export function ToastPresenter({ toast, position }: ToastPresenterProps) {
   const store = useOverlayStore();
   const insets = useSafeAreaInsets();
   const { spacing } = useTheme();
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -38,7 +40,14 @@ export function ToastPresenter({ toast, position }: ToastPresenterProps) {
     });
   }, [store, toast, position, insets.top, insets.bottom, spacing]);
 
-  return <Toast type="message" position={position} config={TOAST_CONFIG} />;
+  return (
+    <Toast
+      type="message"
+      position={position}
+      config={TOAST_CONFIG}
+      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 180 }}
+    />
+  );
 }
 
 const TOAST_CONFIG = {
@@ -54,18 +63,14 @@ const TOAST_CONFIG = {
 function ToastCard({ id, message, action, isError }: ToastRequest) {
   const styles = useStyles();
   const store = useOverlayStore();
-  const textColor = isError ? 'onDanger' : 'onInverse';
+  const textColor = isError ? 'text' : 'onInverse';
   return (
     <View
       role={isError ? 'alert' : 'status'}
       style={[styles.card, isError && styles.errorCard]}
     >
       {isError && (
-        <Icon
-          name="alert-circle-outline"
-          color={textColor}
-          style={styles.icon}
-        />
+        <Icon name="alert-circle-outline" color="danger" style={styles.icon} />
       )}
       <Text color={textColor} style={styles.message}>
         {message}
@@ -79,7 +84,7 @@ function ToastCard({ id, message, action, isError }: ToastRequest) {
             action.onPress();
           }}
         >
-          <Text weight="semibold" color={isError ? textColor : 'inverseAccent'}>
+          <Text weight="semibold" color={isError ? 'danger' : 'inverseAccent'}>
             {action.label}
           </Text>
         </Touchable>
@@ -102,7 +107,11 @@ const useStyles = createThemedStyles(
       backgroundColor: colors.inverse,
       boxShadow: shadows.lifted,
     },
-    errorCard: { backgroundColor: colors.danger },
+    errorCard: {
+      borderWidth: sizes.hairline,
+      borderColor: colors.danger,
+      backgroundColor: colors.dangerTint,
+    },
     icon: { marginRight: spacing.md },
     message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.md },
     action: {

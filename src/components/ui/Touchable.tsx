@@ -37,7 +37,7 @@ export function Touchable({
       style={({ pressed }) => [
         styles.focusRing,
         style,
-        isHovered && (isHighlight ? styles.hoverFill : styles.hoverOpacity),
+        isHovered && (isHighlight ? styles.hoverFill : styles.hoverShade),
         pressed && (isHighlight ? styles.pressedFill : styles.pressedOpacity),
         isDisabled && styles.disabled,
       ]}
@@ -50,7 +50,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   focusRing: { outlineColor: colors.accent, outlineOffset: -1 },
   hoverFill: { backgroundColor: colors.hover },
   pressedFill: { backgroundColor: colors.pressed },
-  hoverOpacity: { opacity: 0.94 },
+  hoverShade: { filter: 'brightness(0.95)' },
   pressedOpacity: { opacity: 0.7 },
   disabled: { opacity: 0.4 },
 }));

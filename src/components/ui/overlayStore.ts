@@ -32,6 +32,10 @@ interface OverlayState {
   toast: ToastRequest | null;
 }
 
+export function getTopOverlayId(hosts: Host[]): string | undefined {
+  return hosts.filter(({ kind }) => kind === 'overlay').pop()?.id;
+}
+
 export function getRequestHostId(
   hosts: Host[],
   { overlayId }: Request,
@@ -59,10 +63,7 @@ export function createOverlayStore() {
   }
 
   function createRequest(): Request {
-    const topOverlay = state.hosts
-      .filter(({ kind }) => kind === 'overlay')
-      .pop();
-    return { id: nextRequestId++, overlayId: topOverlay?.id };
+    return { id: nextRequestId++, overlayId: getTopOverlayId(state.hosts) };
   }
 
   return {

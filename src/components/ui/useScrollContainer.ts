@@ -1,4 +1,4 @@
-import { createContext, useMemo } from 'react';
+import { createContext, useMemo, useRef } from 'react';
 import type {
   NativeScrollEvent,
   NativeSyntheticEvent,
@@ -23,26 +23,28 @@ export const ScrollContainerContext = createContext<ScrollContainer | null>(
   null,
 );
 
-/** Creates the value of ScrollContainerContext for one scroll view. */
-export function useScrollContainer(): ScrollContainer {
-  return useMemo(() => {
-    let scrollView: ScrollHandle | null = null;
-    let offset = 0;
-    return {
+/** Creates the value of ScrollContainerContext for a scroll view whose last `coveredHeight` points lie under a footer. */
+export function useScrollContainer(coveredHeight = 0): ScrollContainer {
+  const scrollViewRef = useRef<ScrollHandle | null>(null);
+  const offsetRef = useRef(0);
+  return useMemo(
+    () => ({
       attach: handle => {
-        scrollView = handle as ScrollHandle | null;
+        scrollViewRef.current = handle as ScrollHandle | null;
       },
       trackOffset: event => {
-        offset = event.nativeEvent.contentOffset.y;
+        offsetRef.current = event.nativeEvent.contentOffset.y;
       },
-      getOffset: () => offset,
-      scrollToOffset: y => scrollView?.scrollTo({ y, animated: false }),
+      getOffset: () => offsetRef.current,
+      scrollToOffset: y =>
+        scrollViewRef.current?.scrollTo({ y, animated: false }),
       measureViewport: onMeasure =>
-        scrollView
+        scrollViewRef.current
           ?.getNativeScrollRef()
           ?.measureInWindow((_x, y, _width, height) =>
-            onMeasure(y, y + height),
+            onMeasure(y, y + height - coveredHeight),
           ),
-    };
-  }, []);
+    }),
+    [coveredHeight],
+  );
 }
