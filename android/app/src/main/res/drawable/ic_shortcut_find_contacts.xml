@@ -1,0 +1,13 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="48dp"
+    android:height="48dp"
+    android:viewportWidth="48"
+    android:viewportHeight="48">
+    <path android:fillColor="#EAF1FE" android:pathData="M2,24a22,22 0,1 0,44 0a22,22 0,1 0,-44 0z" />
+    <path
+        android:pathData="M15.5,22a6.5,6.5 0,1 0,13 0a6.5,6.5 0,1 0,-13 0zM27,27l5.5,5.5"
+        android:strokeColor="#1D4FD7"
+        android:strokeLineCap="round"
+        android:strokeWidth="2.5" />
+</vector>
