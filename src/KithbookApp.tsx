@@ -3,6 +3,7 @@ import { UiProvider } from './components/ui';
 import { AppProviders, AppRuntime } from './context/AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { PlatformAdapters } from './platform/PlatformAdapters';
+import { ShortcutHandler } from './screens/shortcuts/ShortcutHandler';
 import { StartupScreen } from './screens/startup/StartupScreen';
 import { openServices } from './services/Services';
 import { openStore } from './store/openStore';
@@ -41,7 +42,10 @@ export function KithbookApp({ adapters, children }: KithbookAppProps) {
   }
   return (
     <AppProviders runtime={runtime}>
-      <RootNavigator>{children}</RootNavigator>
+      <RootNavigator>
+        <ShortcutHandler />
+        {children}
+      </RootNavigator>
     </AppProviders>
   );
 }
