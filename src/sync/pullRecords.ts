@@ -1,0 +1,45 @@
+import {
+  getSyncPosition,
+  setSyncValue,
+  SyncPosition,
+} from '../repositories/sync/SyncStateRepository';
+import type { BatchSizer } from './BatchSizer';
+import type { SyncDependencies } from './RecordSync';
+import { schedulePurge, storeRemoteRecords } from './storeRemoteRecords';
+
+/** Applies every page after the cursor, and returns the server's time at the last one. */
+export async function pullRecords(
+  { services, api, photoUploader, onProgress }: SyncDependencies,
+  sizer: BatchSizer,
+): Promise<number> {
+  async function fetchPage({ cursor, latestTag }: SyncPosition) {
+    const page = await sizer.measureRequest(() =>
+      api.pullChanges({
+        since: cursor ?? undefined,
+        latestTag: latestTag ?? undefined,
+        limit: sizer.getLimits().maxRecords,
+      }),
+    );
+    const clockOffset = page.serverTime - services.adapters.clock.now();
+    return { ...page, clockOffset };
+  }
+
+  let position = await getSyncPosition(services.database);
+  let completedCount = 0;
+  for (;;) {
+    const page = await fetchPage(position);
+    position = { cursor: page.cursor, latestTag: page.latestTag };
+    await services.records.runTransaction(async transaction => {
+      await storeRemoteRecords(transaction, page.records);
+      await schedulePurge(transaction, page.records);
+      await setSyncValue(transaction, 'serverClockOffset', page.clockOffset);
+      await setSyncValue(transaction, 'syncPosition', position);
+    });
+    if (!page.hasMore) {
+      photoUploader.setMissingPhotos(page.missingPhotos);
+      return page.serverTime;
+    }
+    completedCount += page.records.length;
+    onProgress({ direction: 'download', completedCount, totalCount: null });
+  }
+}
