@@ -13,7 +13,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { OverlayHost } from './OverlayHost';
-import { getTopOverlayId, useOverlayStore } from './overlayStore';
+import { useOverlayStore } from './overlayStore';
 
 /** iOS reports no dismissal for a modal that it refused to present. */
 const DISMISSAL_TIMEOUT_MS = 1000;
@@ -44,12 +44,9 @@ export function Overlay({
   children,
 }: OverlayProps) {
   const store = useOverlayStore();
-  const id = useId();
+
   const [modalKey, remountModal] = useReducer((key: number) => key + 1, 0);
-  const isCovered = useSyncExternalStore(
-    store.subscribe,
-    () => visible && (getTopOverlayId(store.getState().hosts) ?? id) !== id,
-  );
+
   const [isPresented, setIsPresented] = useState(false);
   const isWaiting = useSyncExternalStore(
     store.subscribe,
@@ -72,7 +69,6 @@ export function Overlay({
   return (
     <Modal
       key={modalKey}
-      aria-hidden={isCovered}
       visible={isOpen}
       aria-label={label}
       transparent
@@ -83,7 +79,6 @@ export function Overlay({
       onRequestClose={onClose}
     >
       <OverlayContent
-        id={id}
         onDismissalTimeout={remountModal}
         isOpen={isOpen}
         onUnmount={notifyDismissed}
@@ -95,7 +90,6 @@ export function Overlay({
 }
 
 interface OverlayContentProps {
-  id: string;
   onDismissalTimeout: () => void;
   isOpen: boolean;
   onUnmount: () => void;
@@ -104,12 +98,12 @@ interface OverlayContentProps {
 
 /** Modal unmounts its content only after the native dismissal, so the unmount marks that moment on every platform. */
 function OverlayContent({
-  id,
   onDismissalTimeout,
   isOpen,
   onUnmount,
   children,
 }: OverlayContentProps) {
+  const id = useId();
   const store = useOverlayStore();
   useLayoutEffect(() => {
     if (isOpen) {
@@ -130,7 +124,7 @@ function OverlayContent({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>{children}</View>
       </KeyboardAvoidingView>
-      {isOpen && <OverlayHost kind="overlay" hostId={id} />}
+      {isOpen && <OverlayHost kind="overlay" />}
     </GestureHandlerRootView>
   );
 }

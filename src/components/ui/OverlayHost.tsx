@@ -4,14 +4,11 @@ import { ToastPresenter } from './ToastPresenter';
 
 interface OverlayHostProps {
   kind: Host['kind'];
-  /** Defaults to a generated id. */
-  hostId?: string;
 }
 
 /** Renders the dialogs and the toast that belong to this layer. */
-export function OverlayHost({ kind, hostId }: OverlayHostProps) {
-  const generatedId = useId();
-  const id = hostId ?? generatedId;
+export function OverlayHost({ kind }: OverlayHostProps) {
+  const id = useId();
   const store = useOverlayStore();
   const { hosts, dialogs, toast } = useSyncExternalStore(
     store.subscribe,

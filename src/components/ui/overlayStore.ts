@@ -32,7 +32,7 @@ interface OverlayState {
   toast: ToastRequest | null;
 }
 
-export function getTopOverlayId(hosts: Host[]): string | undefined {
+function getTopOverlayId(hosts: Host[]): string | undefined {
   return hosts.filter(({ kind }) => kind === 'overlay').pop()?.id;
 }
 
