@@ -1,5 +1,11 @@
 /* eslint-env jest */
-require('react-native-reanimated').setUpTests();
+const reanimated = require('react-native-reanimated');
+
+reanimated.setUpTests();
+// The bottom sheet passes web-only dependency arrays, which logs a warning per hook.
+reanimated.configureReanimatedLogger({
+  level: reanimated.ReanimatedLogLevel.error,
+});
 
 jest.mock(
   'react-native-safe-area-context',

@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { createThemedStyles } from '../../theme';
 
 export interface ScrimProps {
@@ -11,18 +15,21 @@ export interface ScrimProps {
 /** The backdrop of an Overlay. It is no tab stop: the keyboard and screen readers close with Escape or back. */
 export function Scrim({ onPress, isTransparent }: ScrimProps) {
   const styles = useStyles();
-const opacity = useSharedValue(0);
-useEffect(() => { opacity.set(withTiming(1, { duration: 160 })); }, [opacity]);
-const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const opacity = useSharedValue(0);
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: 160 }));
+  }, [opacity]);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <View
       testID="scrim"
       tabIndex={-1}
       onStartShouldSetResponder={() => true}
       onResponderRelease={onPress}
-      style={[
-        StyleSheet.absoluteFill,
-        styles.base]}>{!isTransparent && <Animated.View style={[styles.dimmed, fadeStyle]} />}</View>
+      style={[StyleSheet.absoluteFill, styles.base]}
+    >
+      {!isTransparent && <Animated.View style={[styles.dimmed, fadeStyle]} />}
+    </View>
   );
 }
 
