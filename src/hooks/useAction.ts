@@ -4,13 +4,14 @@ import { useServices } from '../context/ServicesContext';
 import type { RecordChange } from '../domain/record';
 
 export type RunAction = (
-  write: () => Promise<RecordChange[]>,
+  write: () => Promise<RecordChange[] | null>,
   message?: string | ((changes: RecordChange[]) => string),
 ) => Promise<boolean>;
 
 /**
  * Returns a stable function that runs `write` and resolves to whether it succeeded.
  * A failure shows an error toast. With `message`, a success shows it in a toast with Undo.
+ * `write` returns null when the user cancelled it.
  */
 export function useAction(): RunAction {
   const { records } = useServices();
@@ -19,6 +20,9 @@ export function useAction(): RunAction {
     async (write, message) => {
       try {
         const changes = await write();
+        if (changes === null) {
+          return false;
+        }
         if (message !== undefined) {
           const undoAction = {
             label: 'Undo',

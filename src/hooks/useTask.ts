@@ -2,7 +2,11 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useToast } from '../components/ui';
 import { CancelledError, TaskControl } from '../domain/progress';
 
+const SLOW_TASK_MS = 400;
+
 export interface Task {
+  /** True once the task has run long enough that its progress should show. */
+  isSlow: boolean;
   /** 0 to 1 while a task runs, otherwise null. */
   progress: number | null;
   /** Resolves to the result of `task`, or to null when it was cancelled or failed. A failure shows an error toast. */
@@ -16,6 +20,7 @@ export interface Task {
 export function useTask(): Task {
   const { showError } = useToast();
   const [progress, setProgress] = useState<number | null>(null);
+  const [isSlow, setIsSlow] = useState(false);
   const controllerRef = useRef<AbortController | null>(null);
   const cancel = useCallback(() => controllerRef.current?.abort(), []);
   useEffect(() => cancel, [cancel]);
@@ -27,6 +32,7 @@ export function useTask(): Task {
       }
       controllerRef.current = new AbortController();
       setProgress(0);
+      const timer = setTimeout(() => setIsSlow(true), SLOW_TASK_MS);
       try {
         return await task({
           signal: controllerRef.current.signal,
@@ -39,10 +45,12 @@ export function useTask(): Task {
         return null;
       } finally {
         controllerRef.current = null;
+        clearTimeout(timer);
+        setIsSlow(false);
         setProgress(null);
       }
     },
     [showError],
   );
-  return { progress, run, cancel };
+  return { isSlow, progress, run, cancel };
 }

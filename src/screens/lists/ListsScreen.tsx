@@ -1,11 +1,6 @@
 import { QueryContent } from '../../components/QueryContent';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  ProgressDialog,
-  Screen,
-} from '../../components/ui';
+import { TaskDialog } from '../../components/TaskDialog';
+import { Button, EmptyState, IconButton, Screen } from '../../components/ui';
 import { useLists } from '../../hooks/useLists';
 import { useTask } from '../../hooks/useTask';
 import { useWidthClass } from '../../hooks/useWidthClass';
@@ -66,12 +61,7 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
           </>
         )}
       </QueryContent>
-      <ProgressDialog
-        visible={duplication.progress !== null}
-        title="Duplicating the list"
-        progress={duplication.progress ?? 1}
-        onCancel={duplication.cancel}
-      />
+      <TaskDialog task={duplication} title="Duplicating the list" />
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
+import type { TaskControl } from '../../domain/progress';
 import type { RecordChange } from '../../domain/record';
 import { createMembershipWrite } from '../../domain/recordWrites';
 import type { Services } from '../../services/Services';
+import { writeInBatches } from '../writeInBatches';
 
 /** Adds the contacts to the group, or removes them. Returns one change per contact that was affected. */
 export function setMemberships(
@@ -8,8 +10,12 @@ export function setMemberships(
   groupId: string,
   contactIds: string[],
   isMember: boolean,
+  control: TaskControl = {},
 ): Promise<RecordChange[]> {
-  return services.records.write(
-    contactIds.map(id => createMembershipWrite(groupId, id, isMember)),
+  return writeInBatches(
+    services,
+    contactIds,
+    id => createMembershipWrite(groupId, id, isMember),
+    control,
   );
 }

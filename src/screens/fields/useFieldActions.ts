@@ -1,0 +1,109 @@
+import { useDialogs } from '../../components/ui';
+import { useServices } from '../../context/ServicesContext';
+import type { CustomField } from '../../domain/customField';
+import { renameChoicesInConditions } from '../../domain/fieldConversion';
+import type { FieldDraft } from '../../domain/fieldDraft';
+import { formatCount, formatNumber, Locale } from '../../domain/locale';
+import { useAction } from '../../hooks/useAction';
+import type { Task } from '../../hooks/useTask';
+import { useViewState } from '../../hooks/useViewState';
+import { createField } from '../../usecases/fields/CreateFieldUseCase';
+import {
+  deleteField,
+  getDeletionLoss,
+} from '../../usecases/fields/DeleteFieldUseCase';
+import {
+  getUpdateLoss,
+  updateField,
+} from '../../usecases/fields/UpdateFieldUseCase';
+import type { ValueLoss } from '../../usecases/fields/ValueLoss';
+
+function describeLoss(
+  { contactCount, deletedContactCount }: ValueLoss,
+  locale: Locale,
+): string {
+  const deletedText =
+    deletedContactCount > 0
+      ? ` (${formatNumber(deletedContactCount, locale)} in Recently deleted)`
+      : '';
+  return formatCount(contactCount, locale, 'value') + deletedText;
+}
+
+/** Saves and deletes a custom field, after a warning when values would be lost. Each resolves to whether it was done. */
+export function useFieldActions(listId: string, task: Task) {
+  const services = useServices();
+  const { database, adapters } = services;
+  const { confirm } = useDialogs();
+  const runAction = useAction();
+  const [{ advancedSearch }, changeView] = useViewState(listId);
+
+  async function confirmUpdate(
+    field: CustomField,
+    draft: FieldDraft,
+  ): Promise<boolean> {
+    const loss = await getUpdateLoss(database, field, draft, adapters.locale);
+    const lossText = describeLoss(loss, adapters.locale);
+    return (
+      loss.contactCount === 0 ||
+      confirm({
+        title: `Change “${field.name}”?`,
+        message:
+          field.type === draft.type
+            ? `Removing those choices clears them from ${lossText}.`
+            : `${lossText} can’t be converted and will be cleared.`,
+        confirmLabel: 'Change field',
+        isDestructive: true,
+      })
+    );
+  }
+
+  async function confirmDeletion(field: CustomField): Promise<boolean> {
+    const loss = await getDeletionLoss(database, field);
+    return confirm({
+      title: `Delete “${field.name}”?`,
+      message:
+        loss.contactCount === 0
+          ? 'No contact has a value in this field.'
+          : `${describeLoss(loss, adapters.locale)} will be lost.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+  }
+
+  return {
+    async create(draft: FieldDraft): Promise<boolean> {
+      return (
+        (await task.run(() => createField(services, listId, draft))) !== null
+      );
+    },
+
+    async update(field: CustomField, draft: FieldDraft): Promise<boolean> {
+      const isUpdated = await runAction(
+        async () =>
+          (await confirmUpdate(field, draft))
+            ? task.run(control => updateField(services, field, draft, control))
+            : null,
+        `Saved “${draft.name.trim()}”`,
+      );
+      if (isUpdated && advancedSearch) {
+        const conditions = renameChoicesInConditions(
+          advancedSearch.conditions,
+          field.id,
+          draft,
+        );
+        changeView({ advancedSearch: { ...advancedSearch, conditions } });
+      }
+      return isUpdated;
+    },
+
+    delete(field: CustomField): Promise<boolean> {
+      return runAction(
+        async () =>
+          (await confirmDeletion(field))
+            ? task.run(control => deleteField(services, field, control))
+            : null,
+        `Deleted “${field.name}”`,
+      );
+    },
+  };
+}
