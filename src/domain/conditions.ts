@@ -1,8 +1,15 @@
+import isEqual from 'lodash/isEqual';
 import { isIsoDate } from './dates';
 import { ColumnType, Field, findField } from './field';
 import type { ListSchema } from './list';
 import { foldText } from './text';
-import type { Condition, Operator } from './view';
+import type {
+  Condition,
+  ConditionSet,
+  Operator,
+  SavedSearch,
+  ViewState,
+} from './view';
 
 const EMPTY_OPERATORS: Operator[] = ['empty', 'notEmpty'];
 const EQUALITY_OPERATORS: Operator[] = ['equals', 'notEquals'];
@@ -117,4 +124,26 @@ export function findConditionFault(
     return 'unfitOperator';
   }
   return isValidValue(schema, field, condition) ? null : 'invalidValue';
+}
+
+export function hasSameConditions(
+  first: ConditionSet | null,
+  second: ConditionSet | null,
+): boolean {
+  return isEqual(
+    [first?.match, first?.conditions],
+    [second?.match, second?.conditions],
+  );
+}
+
+/** Returns the saved search that `view` shows, unless it was changed or deleted since it was applied. */
+export function findAppliedSearch(
+  schema: ListSchema,
+  view: ViewState,
+): SavedSearch | undefined {
+  return schema.savedSearches.find(
+    search =>
+      search.id === view.savedSearchId &&
+      hasSameConditions(search, view.advancedSearch),
+  );
 }

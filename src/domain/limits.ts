@@ -8,6 +8,7 @@ export const LIMITS = {
   choicesPerField: 500,
   notesLength: 100_000,
   sortLevels: 5,
+  conditionsPerSearch: 30,
   minColumnWidth: 60,
   maxColumnWidth: 600,
   importFileBytes: 500 * MEGABYTE,

@@ -9,7 +9,8 @@ export type RouteParams = {
   ContactCard: ListParams & { contactId: string };
   /** Without `contactId` it creates a contact. */
   ContactEditor: ListParams & { contactId?: string };
-  AdvancedSearch: ListParams;
+  /** Edits the view's advanced search, or the saved search `savedSearchId`. Null starts with no conditions. */
+  AdvancedSearch: ListParams & { savedSearchId?: string | null };
   CustomFields: ListParams;
   /** Without `fieldId` it creates a field. */
   FieldEditor: ListParams & { fieldId?: string };
