@@ -1,0 +1,123 @@
+import { extractDigits, foldText } from '../../domain/text';
+
+/** The characters `start` to `end - 1` of a text. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+const PRINTABLE_ASCII = /^[\x20-\x7e]*$/;
+const PHONE_WORD = /^[\d+().\-/]*\d[\d+().\-/]*$/;
+/** The number of characters that an excerpt keeps before its first match. */
+const EXCERPT_LEAD_LENGTH = 8;
+const MAX_EXCERPT_LENGTH = 160;
+
+interface MappedText {
+  text: string;
+  /** The index in the source of each character of `text`; null when they are equal. */
+  sourceIndexes: number[] | null;
+}
+
+function mapCharacters(
+  source: string,
+  mapCharacter: (character: string) => string,
+): MappedText {
+  let text = '';
+  const sourceIndexes: number[] = [];
+  for (let index = 0; index < source.length; index += 1) {
+    text += mapCharacter(source[index]);
+    while (sourceIndexes.length < text.length) {
+      sourceIndexes.push(index);
+    }
+  }
+  return { text, sourceIndexes };
+}
+
+function foldCharacter(character: string): string {
+  return character <= '~' ? character.toLowerCase() : foldText(character);
+}
+
+function findWordRanges(
+  { text, sourceIndexes }: MappedText,
+  word: string,
+): TextRange[] {
+  const ranges: TextRange[] = [];
+  let start = text.indexOf(word);
+  while (start !== -1) {
+    const end = start + word.length;
+    ranges.push(
+      sourceIndexes
+        ? { start: sourceIndexes[start], end: sourceIndexes[end - 1] + 1 }
+        : { start, end },
+    );
+    start = text.indexOf(word, end);
+  }
+  return ranges;
+}
+
+function mergeRanges(ranges: TextRange[]): TextRange[] {
+  const mergedRanges: TextRange[] = [];
+  for (const range of ranges.sort((a, b) => a.start - b.start)) {
+    const lastRange = mergedRanges[mergedRanges.length - 1];
+    if (lastRange && range.start <= lastRange.end) {
+      lastRange.end = Math.max(lastRange.end, range.end);
+    } else {
+      mergedRanges.push(range);
+    }
+  }
+  return mergedRanges;
+}
+
+/** Returns whether `text` contains the folded `word`. A phone number also matches by its digits alone. */
+export function containsWord(
+  text: string,
+  word: string,
+  isPhone: boolean,
+): boolean {
+  return (
+    foldText(text).includes(word) ||
+    (isPhone &&
+      PHONE_WORD.test(word) &&
+      extractDigits(text).includes(extractDigits(word)))
+  );
+}
+
+/** Returns the ordered, disjoint ranges of `text` that match one of the folded `words`. */
+export function findMatchRanges(
+  text: string,
+  words: string[],
+  isPhone = false,
+): TextRange[] {
+  if (words.length === 0) {
+    return [];
+  }
+  const foldedText = PRINTABLE_ASCII.test(text)
+    ? { text: text.toLowerCase(), sourceIndexes: null }
+    : mapCharacters(text, foldCharacter);
+  return mergeRanges(
+    words.flatMap(word =>
+      isPhone && PHONE_WORD.test(word)
+        ? findWordRanges(
+            mapCharacters(text, extractDigits),
+            extractDigits(word),
+          )
+        : findWordRanges(foldedText, word),
+    ),
+  );
+}
+
+/** Returns one short line of `text` that starts at most a few characters before the first match of `words`. */
+export function createExcerpt(text: string, words: string[]): string {
+  const hasMatch = words.some(word => containsWord(text, word, false));
+  const matchStart = hasMatch ? findMatchRanges(text, words)[0]?.start ?? 0 : 0;
+  let start = 0;
+  if (matchStart > EXCERPT_LEAD_LENGTH) {
+    const leadStart = matchStart - EXCERPT_LEAD_LENGTH;
+    start = leadStart + text.slice(leadStart, matchStart).search(/\s/) + 1;
+  }
+  const line = text
+    .slice(start, start + MAX_EXCERPT_LENGTH)
+    .replace(/\s+/g, ' ')
+    .trim();
+  return start > 0 ? `…${line}` : line;
+}

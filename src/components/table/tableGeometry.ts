@@ -1,0 +1,75 @@
+import type { Column } from '../../domain/columns';
+import type { Field } from '../../domain/field';
+
+export const MARK_COLUMN_WIDTH = 44;
+export const CELL_PADDING = 10;
+export const RAIL_WIDTH = 24;
+/** Leaves room to grab the edge of the last column. */
+const TRAILING_WIDTH = 32;
+const MAX_PINNED_FRACTION = 0.6;
+const BASE_ROW_HEIGHT = 48;
+const BASE_HEADER_HEIGHT = 44;
+/** The part of a row's height that is text: a name and the line that names a matched field. */
+const ROW_TEXT_HEIGHT = 37;
+const HEADER_TEXT_HEIGHT = 16;
+
+export interface ColumnSpan {
+  /** The offset from the left edge of the scrolling content. */
+  left: number;
+  width: number;
+}
+
+export interface TableColumn extends ColumnSpan {
+  field: Field;
+}
+
+export interface TableGeometry {
+  columns: TableColumn[];
+  viewportWidth: number;
+  contentWidth: number;
+  /** The width of the mark box and the first column, or 0 when they scroll with the rest. */
+  pinnedWidth: number;
+}
+
+/** Lays out the visible `columns` in a table of `tableWidth`, which includes the rail. */
+export function computeGeometry(
+  columns: Column[],
+  tableWidth: number,
+): TableGeometry {
+  let right = MARK_COLUMN_WIDTH;
+  const tableColumns = columns
+    .filter(column => column.visible)
+    .map(({ field, width }) => {
+      right += width;
+      return { field, width, left: right - width };
+    });
+  const viewportWidth = Math.max(tableWidth - RAIL_WIDTH, 0);
+  const leadingWidth = MARK_COLUMN_WIDTH + tableColumns[0].width;
+  return {
+    columns: tableColumns,
+    viewportWidth,
+    contentWidth: Math.max(right + TRAILING_WIDTH, viewportWidth),
+    pinnedWidth:
+      leadingWidth <= tableWidth * MAX_PINNED_FRACTION ? leadingWidth : 0,
+  };
+}
+
+export function getRowHeight(fontScale: number): number {
+  return (
+    BASE_ROW_HEIGHT + Math.ceil(ROW_TEXT_HEIGHT * Math.max(fontScale - 1, 0))
+  );
+}
+
+export function getHeaderHeight(fontScale: number): number {
+  return (
+    BASE_HEADER_HEIGHT +
+    Math.ceil(HEADER_TEXT_HEIGHT * Math.max(fontScale - 1, 0))
+  );
+}
+
+/** Returns the index of the span that contains `contentX`, or of the nearest one. */
+export function findSpanIndex(spans: ColumnSpan[], contentX: number): number {
+  'worklet';
+  const index = spans.findIndex(span => contentX < span.left + span.width);
+  return index === -1 ? spans.length - 1 : index;
+}
