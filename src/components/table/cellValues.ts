@@ -17,6 +17,7 @@ const MAX_PADDED_FRACTION_DIGITS = 2;
 export interface CellFormat {
   locale: Locale;
   groups: Group[];
+  fontScale: number;
   /** The fraction digits that the numbers of a field are padded to, so that they line up. */
   fractionDigitsByKey: Record<string, number>;
 }

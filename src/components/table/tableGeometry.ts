@@ -73,3 +73,23 @@ export function findSpanIndex(spans: ColumnSpan[], contentX: number): number {
   const index = spans.findIndex(span => contentX < span.left + span.width);
   return index === -1 ? spans.length - 1 : index;
 }
+
+const TAG_CHARACTER_WIDTH = 6.5;
+/** The padding of a tag and the gap after it. */
+const TAG_SPACING = 20;
+const OVERFLOW_LABEL_WIDTH = 18;
+
+/** Estimates how many tags of `labels` fit in a column of `width` beside the "+2" of the rest; at least one. */
+export function countFittingTags(
+  labels: string[],
+  width: number,
+  fontScale: number,
+): number {
+  let freeWidth = width - 2 * CELL_PADDING;
+  const overflowIndex = labels.findIndex((label, index) => {
+    freeWidth -= label.length * TAG_CHARACTER_WIDTH * fontScale + TAG_SPACING;
+    const isLast = index === labels.length - 1;
+    return freeWidth < (isLast ? 0 : OVERFLOW_LABEL_WIDTH * fontScale);
+  });
+  return overflowIndex === -1 ? labels.length : Math.max(overflowIndex, 1);
+}

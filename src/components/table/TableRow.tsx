@@ -1,0 +1,195 @@
+import { memo, useCallback, useState, useSyncExternalStore } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { Contact, formatDisplayName } from '../../domain/contact';
+import { createThemedStyles } from '../../theme';
+import { Checkbox } from '../ui';
+import { CellContent } from './CellContent';
+import { useCellStyles } from './cellStyles';
+import { LeadingCellContent } from './LeadingCellContent';
+import { useRowEnvironment } from './RowContext';
+import { findHiddenMatch } from './rowSearch';
+import { SkeletonRow } from './SkeletonRow';
+import { MARK_COLUMN_WIDTH } from './tableGeometry';
+
+/** A touch that turns into a scroll within this time does not flash the row. */
+const PRESS_DELAY_MS = 70;
+
+interface TableRowProps {
+  contactId: string;
+  /** True while the contact's card is open beside the table. */
+  isSelected: boolean;
+}
+
+/** One contact. It subscribes to its own cache entry, so a change of the contact renders no other row. */
+export const TableRow = memo(function TableRow({
+  contactId,
+  isSelected,
+}: TableRowProps) {
+  const styles = useStyles();
+  const { rowCache, rowHeight, pinnedStyle, onOpenContact } =
+    useRowEnvironment();
+  const contact = useSyncExternalStore(
+    useCallback(
+      listener => rowCache.subscribeToRow(contactId, listener),
+      [rowCache, contactId],
+    ),
+    () => rowCache.getContact(contactId),
+  );
+  const [isHovered, setIsHovered] = useState(false);
+  const [isPressed, setIsPressed] = useState(false);
+  if (contact === null) {
+    return <SkeletonRow height={rowHeight} />;
+  }
+
+  const pressProps = {
+    unstable_pressDelay: PRESS_DELAY_MS,
+    onPress: () => onOpenContact(contactId),
+    onPressIn: () => setIsPressed(true),
+    onPressOut: () => setIsPressed(false),
+  };
+  const fillStyle = [
+    styles.plain,
+    isSelected && styles.selected,
+    contact.marked && styles.marked,
+  ];
+  return (
+    <Pressable
+      {...pressProps}
+      role="row"
+      aria-selected={isSelected}
+      accessible={false}
+      tabIndex={-1}
+      onPointerEnter={event =>
+        setIsHovered(event.nativeEvent.pointerType === 'mouse')
+      }
+      onPointerLeave={() => setIsHovered(false)}
+      style={[styles.row, fillStyle, { height: rowHeight }]}
+    >
+      <Animated.View style={[styles.pinned, fillStyle, pinnedStyle]}>
+        <PinnedCells contact={contact} pressProps={pressProps} />
+        {isSelected && <View style={styles.selectionBar} />}
+      </Animated.View>
+      <ScrollingCells contact={contact} />
+      {(isHovered || isPressed) && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.tint,
+            isPressed && styles.pressedTint,
+          ]}
+        />
+      )}
+    </Pressable>
+  );
+});
+
+interface PinnedCellsProps {
+  contact: Contact;
+  pressProps: object;
+}
+
+function PinnedCells({ contact, pressProps }: PinnedCellsProps) {
+  const styles = useStyles();
+  const cellStyles = useCellStyles();
+  const { firstColumn, shownFields, allFields, format, search, onMarkContact } =
+    useRowEnvironment();
+  const name = formatDisplayName(contact);
+  const hiddenMatch = findHiddenMatch(
+    contact,
+    search,
+    shownFields,
+    allFields,
+    format,
+  );
+  return (
+    <>
+      <View role="cell" style={styles.markCell}>
+        <Checkbox
+          label={`Mark ${name}`}
+          isChecked={contact.marked}
+          onChange={isMarked => onMarkContact(contact.id, isMarked)}
+        />
+      </View>
+      <View role="rowheader" style={{ width: firstColumn.width }}>
+        <Pressable
+          {...pressProps}
+          role="button"
+          aria-label={name}
+          accessibilityHint={
+            hiddenMatch
+              ? `${hiddenMatch.field.label}: ${hiddenMatch.excerpt}`
+              : undefined
+          }
+          style={[cellStyles.cell, cellStyles.firstCell, styles.openButton]}
+        >
+          <LeadingCellContent
+            field={firstColumn.field}
+            width={firstColumn.width}
+            contact={contact}
+            format={format}
+            search={search}
+            hiddenMatch={hiddenMatch}
+          />
+        </Pressable>
+      </View>
+    </>
+  );
+}
+
+const ScrollingCells = memo(function ScrollingCells({
+  contact,
+}: {
+  contact: Contact;
+}) {
+  const styles = useStyles();
+  const cellStyles = useCellStyles();
+  const { scrollingColumns, format, search } = useRowEnvironment();
+  return scrollingColumns.map(({ field, left, width }) => {
+    const Content = field.type === 'name' ? LeadingCellContent : CellContent;
+    return (
+      <View
+        key={field.key}
+        role="cell"
+        style={[cellStyles.cell, styles.scrollingCell, { left, width }]}
+      >
+        <Content
+          field={field}
+          width={width}
+          contact={contact}
+          format={format}
+          search={search}
+        />
+      </View>
+    );
+  });
+});
+
+const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
+  row: {
+    flexDirection: 'row',
+    borderBottomWidth: sizes.hairline,
+    borderBottomColor: colors.border,
+  },
+  plain: { backgroundColor: colors.background },
+  selected: { backgroundColor: colors.input },
+  marked: { backgroundColor: colors.accentTint },
+  pinned: { flexDirection: 'row', zIndex: 1 },
+  markCell: { width: MARK_COLUMN_WIDTH, justifyContent: 'center' },
+  openButton: {
+    flex: 1,
+    borderRadius: radii.md,
+    outlineColor: colors.accent,
+    outlineOffset: -2,
+  },
+  scrollingCell: { position: 'absolute', top: 0, bottom: 0 },
+  selectionBar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 3,
+    backgroundColor: colors.accent,
+  },
+  tint: { zIndex: 2, pointerEvents: 'none', backgroundColor: colors.hover },
+  pressedTint: { backgroundColor: colors.pressed },
+}));
