@@ -68,6 +68,13 @@ export class ContactRowCache {
     );
   }
 
+  /** Returns the index in `contactIds` of the first visible row, or its current index when it is not among them. */
+  findFirstVisibleIndex(contactIds: string[]): number {
+    const { contactIds: visibleIds, startIndex } = this.visibleRange;
+    const index = contactIds.indexOf(visibleIds[startIndex]);
+    return index === -1 ? startIndex : index;
+  }
+
   subscribeToRow(contactId: string, listener: () => void): Unsubscribe {
     const listeners = this.rowListeners.get(contactId) ?? new Set();
     this.rowListeners.set(contactId, listeners.add(listener));

@@ -7,15 +7,12 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { RailIndex } from '../../domain/rail';
 import type { SortLevel } from '../../domain/view';
 import { createThemedStyles } from '../../theme';
 import { Text } from '../ui';
 import { NO_INDEX } from '../ui/useReorderDrag';
-import {
-  findJumpLetter,
-  getRailLetters,
-  RowIndexByLetter,
-} from './railLetters';
+import { findJumpLetter, getRailLetters } from './railLetters';
 import { RAIL_WIDTH } from './tableGeometry';
 
 const MAX_LETTER_HEIGHT = 19;
@@ -28,7 +25,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface LetterRailProps {
   height: number;
   direction: SortLevel['direction'];
-  rowIndexByLetter: RowIndexByLetter;
+  railIndex: RailIndex;
   onJump(rowIndex: number): void;
 }
 
@@ -36,7 +33,7 @@ interface LetterRailProps {
 export const LetterRail = memo(function LetterRail({
   height,
   direction,
-  rowIndexByLetter,
+  railIndex,
   onJump,
 }: LetterRailProps) {
   const styles = useStyles();
@@ -54,7 +51,7 @@ export const LetterRail = memo(function LetterRail({
   const pointerY = useSharedValue(0);
 
   function jumpToLetter(letter: string | undefined) {
-    const rowIndex = letter && rowIndexByLetter[letter];
+    const rowIndex = letter && railIndex[letter];
     if (letter && typeof rowIndex === 'number') {
       setCurrentLetter(letter);
       onJump(rowIndex);
@@ -64,12 +61,12 @@ export const LetterRail = memo(function LetterRail({
   function touchLetter(index: number) {
     setIsTouched(true);
     setCurrentLetter(letters[index]);
-    jumpToLetter(findJumpLetter(letters, index, rowIndexByLetter));
+    jumpToLetter(findJumpLetter(letters, index, railIndex));
   }
 
   function stepLetter(step: number) {
     const presentLetters = letters.filter(
-      letter => rowIndexByLetter[letter] !== undefined,
+      letter => railIndex[letter] !== undefined,
     );
     jumpToLetter(presentLetters[presentLetters.indexOf(currentLetter) + step]);
   }
@@ -122,7 +119,7 @@ export const LetterRail = memo(function LetterRail({
           style={[styles.rail, isTouched && styles.touchedRail]}
         >
           {letters.map((letter, index) => {
-            const isAbsent = rowIndexByLetter[letter] === undefined;
+            const isAbsent = railIndex[letter] === undefined;
             return (
               <View
                 key={letter}

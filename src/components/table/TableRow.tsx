@@ -57,7 +57,6 @@ export const TableRow = memo(function TableRow({
     <Pressable
       {...pressProps}
       role="row"
-      aria-selected={isSelected}
       accessible={false}
       tabIndex={-1}
       onPointerEnter={event =>
@@ -68,7 +67,9 @@ export const TableRow = memo(function TableRow({
     >
       <Animated.View style={[styles.pinned, fillStyle, pinnedStyle]}>
         <PinnedCells contact={contact} pressProps={pressProps} />
-        {isSelected && <View style={styles.selectionBar} />}
+        {isSelected && (
+          <View testID="selected-row" style={styles.selectionBar} />
+        )}
       </Animated.View>
       <ScrollingCells contact={contact} />
       {(isHovered || isPressed) && (

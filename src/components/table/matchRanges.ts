@@ -1,3 +1,4 @@
+import { getPhoneDigits } from '../../domain/quickSearch';
 import { extractDigits, foldText } from '../../domain/text';
 
 /** The characters `start` to `end - 1` of a text. */
@@ -7,7 +8,6 @@ export interface TextRange {
 }
 
 const PRINTABLE_ASCII = /^[\x20-\x7e]*$/;
-const PHONE_WORD = /^[\d+().\-/]*\d[\d+().\-/]*$/;
 /** The number of characters that an excerpt keeps before its first match. */
 const EXCERPT_LEAD_LENGTH = 8;
 const MAX_EXCERPT_LENGTH = 160;
@@ -74,12 +74,10 @@ export function containsWord(
   word: string,
   isPhone: boolean,
 ): boolean {
-  return (
-    foldText(text).includes(word) ||
-    (isPhone &&
-      PHONE_WORD.test(word) &&
-      extractDigits(text).includes(extractDigits(word)))
-  );
+  const digits = isPhone ? getPhoneDigits(word) : null;
+  return digits === null
+    ? foldText(text).includes(word)
+    : extractDigits(text).includes(digits);
 }
 
 /** Returns the ordered, disjoint ranges of `text` that match one of the folded `words`. */
@@ -95,14 +93,12 @@ export function findMatchRanges(
     ? { text: text.toLowerCase(), sourceIndexes: null }
     : mapCharacters(text, foldCharacter);
   return mergeRanges(
-    words.flatMap(word =>
-      isPhone && PHONE_WORD.test(word)
-        ? findWordRanges(
-            mapCharacters(text, extractDigits),
-            extractDigits(word),
-          )
-        : findWordRanges(foldedText, word),
-    ),
+    words.flatMap(word => {
+      const digits = isPhone ? getPhoneDigits(word) : null;
+      return digits === null
+        ? findWordRanges(foldedText, word)
+        : findWordRanges(mapCharacters(text, extractDigits), digits);
+    }),
   );
 }
 

@@ -25,6 +25,8 @@ export interface TableColumn extends ColumnSpan {
 
 export interface TableGeometry {
   columns: TableColumn[];
+  /** The fields that are wholly on screen without scrolling sideways, and the first. */
+  shownFields: Field[];
   viewportWidth: number;
   contentWidth: number;
   /** The width of the mark box and the first column, or 0 when they scroll with the rest. */
@@ -47,6 +49,12 @@ export function computeGeometry(
   const leadingWidth = MARK_COLUMN_WIDTH + tableColumns[0].width;
   return {
     columns: tableColumns,
+    shownFields: tableColumns
+      .filter(
+        ({ left, width }, index) =>
+          index === 0 || left + width <= viewportWidth,
+      )
+      .map(column => column.field),
     viewportWidth,
     contentWidth: Math.max(right + TRAILING_WIDTH, viewportWidth),
     pinnedWidth:

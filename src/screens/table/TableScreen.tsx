@@ -1,5 +1,7 @@
 import type { ScreenProps } from '../../navigation/routes';
+import { ListWorkspace } from './ListWorkspace';
 
-export function TableScreen(_props: ScreenProps<'Table'>) {
-  return null;
+/** A list's table. Switching to another list starts afresh, with that list's layout and rows. */
+export function TableScreen(props: ScreenProps<'Table'>) {
+  return <ListWorkspace key={props.route.params.listId} {...props} />;
 }

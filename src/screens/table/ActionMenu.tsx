@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { MenuButton, MenuSection } from '../../components/ui';
+import { useLocale } from '../../context/ServicesContext';
+import { formatCount, formatNumber } from '../../domain/locale';
+import type { ListCounts } from '../../hooks/useListCounts';
+
+interface ActionMenuProps {
+  listId: string;
+  showingCount: number;
+  counts: ListCounts | undefined;
+}
+
+/** The "…" menu: what can be done with the showing contacts, and the list's tools. */
+export function ActionMenu({ listId, showingCount, counts }: ActionMenuProps) {
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const isDisabled = showingCount === 0;
+  const sections: MenuSection[] = [
+    {
+      title: `${formatCount(showingCount, locale, 'contact')} showing`,
+      items: [
+        {
+          label: 'Export',
+          icon: 'tray-arrow-up',
+          onPress: () => navigation.navigate('Export', { listId }),
+        },
+        {
+          label: 'Labels',
+          icon: 'label-outline',
+          isDisabled,
+          onPress: () => navigation.navigate('Labels', { listId }),
+        },
+      ],
+    },
+    {
+      title: 'This list',
+      items: [
+        {
+          label: 'Find duplicates',
+          icon: 'content-duplicate',
+          onPress: () => navigation.navigate('Duplicates', { listId }),
+        },
+        {
+          label: 'Recently deleted',
+          icon: 'delete-clock-outline',
+          value: counts?.deletedCount
+            ? formatNumber(counts.deletedCount, locale)
+            : undefined,
+          onPress: () => navigation.navigate('RecentlyDeleted', { listId }),
+        },
+        {
+          label: 'Import',
+          icon: 'tray-arrow-down',
+          onPress: () => navigation.navigate('Import', { listId }),
+        },
+        {
+          label: 'Custom fields',
+          icon: 'form-textbox',
+          onPress: () => navigation.navigate('CustomFields', { listId }),
+        },
+        {
+          label: 'Groups',
+          icon: 'account-multiple-outline',
+          onPress: () => navigation.navigate('Groups', { listId }),
+        },
+      ],
+    },
+  ];
+  return <MenuButton label="Actions" sections={sections} />;
+}
