@@ -42,6 +42,8 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
 async function findSeriousViolations(page: Page, isContrastOnly: boolean) {
   const axe = new AxeBuilder({ page })
     .setLegacyMode()
+    // react-native-web removes the role of a modal that another one covers, but leaves its aria-modal.
+    .exclude('[aria-modal]:not([role])')
     .options({ resultTypes: ['violations'], iframes: false });
   const { violations } = await (isContrastOnly
     ? axe.withRules('color-contrast')
