@@ -5,6 +5,7 @@ import { useAppSelector } from '../hooks/useAppStore';
 import type { Services } from '../services/Services';
 import type { AppStore } from '../store/openStore';
 import { ServicesContext } from './ServicesContext';
+import { SyncProvider } from './SyncContext';
 
 export interface AppRuntime {
   services: Services;
@@ -25,7 +26,9 @@ export function AppProviders({ runtime, children }: AppProvidersProps) {
   return (
     <ServicesContext value={runtime.services}>
       <StoreProvider store={runtime.store}>
-        <PreferredUiProvider>{children}</PreferredUiProvider>
+        <SyncProvider>
+          <PreferredUiProvider>{children}</PreferredUiProvider>
+        </SyncProvider>
       </StoreProvider>
     </ServicesContext>
   );

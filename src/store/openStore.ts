@@ -11,6 +11,7 @@ import {
   Preferences,
   preferencesReducer,
 } from './preferencesSlice';
+import { syncReducer } from './syncSlice';
 import { viewsReducer } from './viewSlice';
 
 const PREFERENCES_KEY = 'preferences';
@@ -19,7 +20,11 @@ const VIEW_KEY_PREFIX = 'view:';
 /** Creates the store from the saved view states and preferences, and saves each later change of them. */
 export async function openStore(database: Database) {
   const store = configureStore({
-    reducer: { views: viewsReducer, preferences: preferencesReducer },
+    reducer: {
+      views: viewsReducer,
+      preferences: preferencesReducer,
+      sync: syncReducer,
+    },
     preloadedState: {
       views: await getStoredValues<ViewState>(database, VIEW_KEY_PREFIX),
       preferences: {

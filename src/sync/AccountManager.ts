@@ -115,10 +115,13 @@ export class AccountManager {
 
   /** Returns `text` as a base URL. Throws a `SyncError` when this build cannot use it. */
   requireServerUrl(text: string): string {
-    const { allowsInsecureServer } = this.engine.services.adapters.configuration;
+    const { allowsInsecureServer } =
+      this.engine.services.adapters.configuration;
     const serverUrl = parseServerUrl(text);
     if (serverUrl === null) {
-      throw new SyncError(text.trim() ? 'invalidServerUrl' : 'missingServerUrl');
+      throw new SyncError(
+        text.trim() ? 'invalidServerUrl' : 'missingServerUrl',
+      );
     }
     if (!serverUrl.startsWith('https:') && !allowsInsecureServer) {
       throw new SyncError('insecureServerUrl');

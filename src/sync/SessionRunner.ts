@@ -60,7 +60,8 @@ export class SessionRunner {
         ),
       () => this.photoDownloader.downloadMissingPhotos(),
     ].map(
-      transfer => new RetryingTask(() => transfer().catch(() => false), timings),
+      transfer =>
+        new RetryingTask(() => transfer().catch(() => false), timings),
     );
     this.liveUpdates = new LiveUpdates(
       services.adapters.sockets,

@@ -80,7 +80,8 @@ export async function pushRecords(
     }
     // Only a batch of one record exceeds `maxBytes`, and then it has no photos.
     const { byteCount } = batch[0];
-    const isIndivisible = byteCount > limits.maxBytes || limits.maxRecords === 1;
+    const isIndivisible =
+      byteCount > limits.maxBytes || limits.maxRecords === 1;
     try {
       await pushBatch(dependencies, sizer, batch);
       dependencies.onProgress({

@@ -28,7 +28,10 @@ export type RemoteRecord = ApiSchemas['StoredRecord'];
  * Returns whether `tombstone` purged `record` because of its owner. A contact's own purge follows a
  * deleted version, so a purge that directly follows a version that is not deleted came from its list.
  */
-function isPurgeOfChild(record: LiveEnvelope, tombstone: RemoteRecord): boolean {
+function isPurgeOfChild(
+  record: LiveEnvelope,
+  tombstone: RemoteRecord,
+): boolean {
   if (record.type !== 'contact') {
     return record.type !== 'contact_list';
   }

@@ -13,7 +13,8 @@ const FAILURE_MESSAGES = {
   unauthorized: 'You’ve been signed out. Sign in again to continue.',
   storage: 'Couldn’t save on this device. Check that it has free space.',
   invalidEmail: 'Enter an e-mail address like name@example.com.',
-  codeIncorrect: 'That code isn’t right. Check the latest e-mail and try again.',
+  codeIncorrect:
+    'That code isn’t right. Check the latest e-mail and try again.',
   codeExpired: 'That code has expired. Ask for a new one.',
   codeAttemptsExceeded: 'Too many wrong codes. Ask for a new one.',
   missingServerUrl: 'Enter the address of your sync server first.',

@@ -134,9 +134,7 @@ export function findConflictsOfOwners(
     sql,
     KEY_JSON,
     `records WHERE type = 'conflict' AND live = 1
-       AND (${
-         OWNER_COLUMNS[ownerType]
-       } IN (SELECT value FROM json_each(?1)) OR contact_id IN (
+       AND (${OWNER_COLUMNS[ownerType]} IN (SELECT value FROM json_each(?1)) OR contact_id IN (
          SELECT contact_id FROM contact_keys WHERE list_id IN (SELECT value FROM json_each(?1))))`,
     [JSON.stringify(ownerIds)],
   );

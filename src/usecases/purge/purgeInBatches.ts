@@ -6,7 +6,7 @@ import type { Services } from '../../services/Services';
 export const PURGE_BATCH_SIZE = 1000;
 
 export function createTombstoneWrite({ type, id }: PurgeKey): RecordWrite {
-  return { type, id, payload: null };
+  return { type, id, payload: null } as RecordWrite;
 }
 
 /**
