@@ -4,6 +4,8 @@ import { Database } from './Database';
 import { MIGRATIONS } from './migrations';
 
 const PRAGMAS = [
+  // Takes effect only in a new file, so it precedes the switch to WAL.
+  'page_size = 16384',
   'journal_mode = WAL',
   'synchronous = FULL',
   'mmap_size = 268435456',

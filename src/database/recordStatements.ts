@@ -1,4 +1,4 @@
-// The statements that write rows of `records`. Each takes its rows as one JSON array.
+// The statements that write rows of `records`. Each takes from 1 to 2,000 rows.
 import { UserError } from '../domain/errors';
 import { LIMITS } from '../domain/limits';
 import {
@@ -7,7 +7,8 @@ import {
   RecordType,
   StoredRecord,
 } from '../domain/record';
-import type { SqlExecutor } from './Database';
+import type { SqlValue } from '../platform/SqlDriver';
+import { formatValuesList, SqlExecutor } from './Database';
 
 export interface LocalVersion {
   deviceId: string;
@@ -32,13 +33,6 @@ function checkRecordSize(json: string): void {
   }
 }
 
-function serializeChange({ type, id, payload }: RecordChange): string {
-  const { listId, contactId, groupId } = getParentKeys(type, payload);
-  const json = JSON.stringify([id, listId, contactId, groupId, payload]);
-  checkRecordSize(json);
-  return json;
-}
-
 /** Writes `changes`, which are all of `type`, as new pending versions. */
 export async function upsertLocalVersions(
   sql: SqlExecutor,
@@ -46,25 +40,30 @@ export async function upsertLocalVersions(
   changes: RecordChange[],
   version: LocalVersion,
 ): Promise<void> {
+  const parameters: SqlValue[] = [
+    type,
+    version.minUpdatedAt,
+    version.deviceId,
+    JSON.stringify({ [version.deviceId]: version.writeCounter }),
+    Number(version.purged),
+  ];
+  for (const { id, payload } of changes) {
+    const { listId, contactId, groupId } = getParentKeys(type, payload);
+    const json = payload && JSON.stringify(payload);
+    checkRecordSize(json ?? '');
+    parameters.push(id, listId ?? null, contactId ?? null, groupId ?? null, json);
+  }
   await sql.query(
     `INSERT INTO records (type, updated_at, device_id, versions, purged, pending,
        id, list_id, contact_id, group_id, payload, live)
-     SELECT ?, ?, ?, ?, ?, 1,
-       value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, json_type(value, '$[4]') <> 'null'
-     FROM json_each(?) WHERE true
+     SELECT ?, ?, ?, ?, ?, 1, column1, column2, column3, column4, column5, column5 IS NOT NULL
+     FROM (${formatValuesList(changes.length, 5)}) WHERE true
      ON CONFLICT (type, id) DO UPDATE SET
        updated_at = max(excluded.updated_at, updated_at + 1), device_id = excluded.device_id,
        versions = json_patch(versions, excluded.versions), purged = excluded.purged, pending = 1,
        sync_error = NULL, list_id = excluded.list_id, contact_id = excluded.contact_id,
        group_id = excluded.group_id, payload = excluded.payload, live = excluded.live`,
-    [
-      type,
-      version.minUpdatedAt,
-      version.deviceId,
-      JSON.stringify({ [version.deviceId]: version.writeCounter }),
-      Number(version.purged),
-      `[${changes.map(serializeChange).join()}]`,
-    ],
+    parameters,
   );
 }
 
@@ -74,35 +73,34 @@ export async function replaceStoredRecords(
   records: StoredRecord[],
   liveRecords: Set<StoredRecord>,
 ): Promise<void> {
-  const rows = records.map(record => {
+  const parameters: SqlValue[] = [];
+  for (const record of records) {
     const isLive = liveRecords.has(record);
     const { listId, contactId, groupId } = getParentKeys(
       record.type,
       isLive ? record.payload : null,
     );
-    return [
+    parameters.push(
       record.type,
       record.id,
-      isLive,
-      listId,
-      contactId,
-      groupId,
+      Number(isLive),
+      listId ?? null,
+      contactId ?? null,
+      groupId ?? null,
       record.updatedAt,
       record.deviceId,
-      record.versions,
-      record.purged,
-      record.pending,
+      JSON.stringify(record.versions),
+      Number(record.purged),
+      Number(record.pending),
       record.changeTag,
       record.storedAt,
-      record.payload,
-    ];
-  });
+      record.payload && JSON.stringify(record.payload),
+    );
+  }
   await sql.query(
     `INSERT OR REPLACE INTO records (type, id, live, list_id, contact_id, group_id, updated_at, device_id,
        versions, purged, pending, change_tag, stored_at, payload)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
-       value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11, value ->> 12, value ->> 13
-     FROM json_each(?)`,
-    [JSON.stringify(rows)],
+     ${formatValuesList(records.length, 14)}`,
+    parameters,
   );
 }

@@ -2,8 +2,9 @@ import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import type { CustomField } from '../domain/customField';
 import { getParentKeys, RecordChange } from '../domain/record';
+import type { SqlValue } from '../platform/SqlDriver';
 import { getContactsWithMethods } from './contactQueries';
-import { queryJsonElements, SqlExecutor } from './Database';
+import { formatValuesList, queryJsonElements, SqlExecutor } from './Database';
 import { flattenRecord, getListRecords } from './recordQueries';
 import { createSearchRow, KEY_COLUMNS, SearchRow } from './searchKeys';
 
@@ -12,20 +13,36 @@ const BATCH_SIZE = 200;
 
 // Reading a member of JSONB parses nothing.
 const KEY_VALUES = KEY_COLUMNS.map((column, index) =>
-  column === 'custom' ? `jsonb(value ->> ${index})` : `value ->> ${index}`,
-);
+  column === 'custom' ? `jsonb(column${index + 1})` : `column${index + 1}`,
+).join(', ');
 
-const UPSERT_KEYS = `
-  INSERT INTO contact_keys (${KEY_COLUMNS.join(', ')})
-  SELECT ${KEY_VALUES.join(', ')} FROM json_each(?) WHERE true
-  ON CONFLICT (contact_id) DO UPDATE SET ${KEY_COLUMNS.slice(1)
-    .map(column => `${column} = excluded.${column}`)
-    .join(', ')}`;
+const KEY_ASSIGNMENTS = KEY_COLUMNS.slice(1)
+  .map(column => `${column} = excluded.${column}`)
+  .join(', ');
 
-const UPSERT_TEXT = `
-  INSERT OR REPLACE INTO contact_text (row_id, fields, notes)
-  SELECT k.row_id, value ->> 1, value ->> 2
-  FROM json_each(?) CROSS JOIN contact_keys k ON k.contact_id = value ->> 0`;
+async function upsertSearchRows(
+  sql: SqlExecutor,
+  rows: SearchRow[],
+): Promise<void> {
+  const keyParameters: SqlValue[] = [];
+  const textParameters: SqlValue[] = [];
+  for (const { keys, fieldsText, notesText } of rows) {
+    keyParameters.push(...keys);
+    textParameters.push(keys[0], fieldsText, notesText);
+  }
+  await sql.query(
+    `INSERT INTO contact_keys (${KEY_COLUMNS.join(', ')})
+     SELECT ${KEY_VALUES} FROM (${formatValuesList(rows.length, KEY_COLUMNS.length)}) WHERE true
+     ON CONFLICT (contact_id) DO UPDATE SET ${KEY_ASSIGNMENTS}`,
+    keyParameters,
+  );
+  await sql.query(
+    `INSERT OR REPLACE INTO contact_text (row_id, fields, notes)
+     SELECT k.row_id, column2, column3 FROM (${formatValuesList(rows.length, 3)})
+     CROSS JOIN contact_keys k ON k.contact_id = column1`,
+    textParameters,
+  );
+}
 
 async function removeSearchRows(
   sql: SqlExecutor,
@@ -60,12 +77,9 @@ export async function rebuildSearchRows(
       }
       rows.push(createSearchRow(contact, fields));
     }
-    await sql.query(UPSERT_KEYS, [JSON.stringify(rows.map(row => row.keys))]);
-    await sql.query(UPSERT_TEXT, [
-      JSON.stringify(
-        rows.map(row => [row.keys[0], row.fieldsText, row.notesText]),
-      ),
-    ]);
+    if (rows.length > 0) {
+ await upsertSearchRows(sql, rows);
+}
     if (contacts.size < batchIds.length) {
       await removeSearchRows(
         sql,
