@@ -1,3 +1,31 @@
-import type { RichTextEditor } from '../RichTextEditor';
+import { RichText, useEditorBridge } from '@10play/tentap-editor';
+import { useImperativeHandle } from 'react';
+import type { RichTextEditorProps } from '../RichTextEditor';
+import { NOTES_BRIDGES } from './notesBridges';
 
-export const TentapEditor: RichTextEditor = () => null;
+const TRANSPARENT_THEME = { webview: { backgroundColor: 'transparent' } };
+
+export function TentapEditor({ ref, onMessage }: RichTextEditorProps) {
+  const editor = useEditorBridge({
+    bridgeExtensions: NOTES_BRIDGES,
+    disableColorHighlight: true,
+    theme: TRANSPARENT_THEME,
+  });
+
+  useImperativeHandle(ref, () => ({
+    // WKWebView reports an error unless the script ends with a serializable value.
+    runScript: script => editor.injectJS(`${script}; true;`),
+    requestFocus: () => editor.webviewRef.current?.requestFocus(),
+  }));
+
+  return (
+    <RichText
+      editor={editor}
+      onMessage={event => onMessage(event.nativeEvent.data)}
+      exclusivelyUseCustomOnMessage={false}
+      nestedScrollEnabled
+      // The page's style applies the system font scale, which Android would apply a second time.
+      textZoom={100}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { SqlExecutor } from '../database/Database';
+import { getContactRecords } from '../database/recordQueries';
+import type { Contact } from '../domain/contact';
+import { getContact } from './ContactRepository';
+
+export interface CardData {
+  /** Null when the contact does not exist. */
+  contact: Contact | null;
+  /** The number of overwritten edits of the contact and its methods. */
+  conflictCount: number;
+}
+
+export async function getCardData(
+  sql: SqlExecutor,
+  contactId: string,
+): Promise<CardData> {
+  const contact = await getContact(sql, contactId);
+  const conflicts = await getContactRecords(sql, 'conflict', [contactId]);
+  return { contact, conflictCount: conflicts.length };
+}
