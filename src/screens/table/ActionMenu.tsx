@@ -3,15 +3,22 @@ import { MenuButton, MenuSection } from '../../components/ui';
 import { useLocale } from '../../context/ServicesContext';
 import { formatCount, formatNumber } from '../../domain/locale';
 import type { ListCounts } from '../../hooks/useListCounts';
+import type { useBulkActions } from '../bulk/useBulkActions';
 
 interface ActionMenuProps {
   listId: string;
   showingCount: number;
   counts: ListCounts | undefined;
+  bulkActions: ReturnType<typeof useBulkActions>;
 }
 
 /** The "…" menu: what can be done with the showing contacts, and the list's tools. */
-export function ActionMenu({ listId, showingCount, counts }: ActionMenuProps) {
+export function ActionMenu({
+  listId,
+  showingCount,
+  counts,
+  bulkActions,
+}: ActionMenuProps) {
   const navigation = useNavigation();
   const locale = useLocale();
   const isDisabled = showingCount === 0;
@@ -29,6 +36,43 @@ export function ActionMenu({ listId, showingCount, counts }: ActionMenuProps) {
           icon: 'label-outline',
           isDisabled,
           onPress: () => navigation.navigate('Labels', { listId }),
+        },
+        {
+          label: 'Add to group',
+          icon: 'account-multiple-plus-outline',
+          isDisabled,
+          onPress: bulkActions.addToGroup,
+        },
+        {
+          label: 'Remove from group',
+          icon: 'account-multiple-minus-outline',
+          isDisabled,
+          onPress: bulkActions.removeFromGroup,
+        },
+        {
+          label: 'Set field…',
+          icon: 'pencil-outline',
+          isDisabled,
+          onPress: bulkActions.setField,
+        },
+        {
+          label: 'Mark all showing',
+          icon: 'checkbox-multiple-marked-outline',
+          isDisabled,
+          onPress: bulkActions.markAll,
+        },
+        {
+          label: 'Unmark all',
+          icon: 'checkbox-multiple-blank-outline',
+          isDisabled: counts?.markedCount === 0,
+          onPress: bulkActions.unmarkAll,
+        },
+        {
+          label: 'Delete',
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          isDisabled,
+          onPress: bulkActions.deleteAll,
         },
       ],
     },

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 import { Chip, Menu, Text, useOverlay } from '../../components/ui';
 import { useLocale } from '../../context/ServicesContext';
+import { findAppliedSearch } from '../../domain/conditions';
 import type { ListSchema } from '../../domain/list';
 import { formatNumber } from '../../domain/locale';
 import type { ListCounts } from '../../hooks/useListCounts';
 import { useViewState } from '../../hooks/useViewState';
 import { createThemedStyles } from '../../theme';
+import { SavedSearchMenu } from '../search/SavedSearchMenu';
 
 interface FilterChipsProps {
   listId: string;
@@ -28,6 +30,8 @@ export function FilterChips({
   const locale = useLocale();
   const [view, changeView] = useViewState(listId);
   const groupMenu = useOverlay();
+  const savedSearchMenu = useOverlay();
+  const appliedSearch = schema && findAppliedSearch(schema, view);
   const groups = schema?.groups ?? [];
   const group = groups.find(({ id }) => id === view.groupId);
   const conditionCount = view.advancedSearch?.conditions.length ?? 0;
@@ -94,6 +98,16 @@ export function FilterChips({
         isSelected={view.markedOnly}
         onPress={() => changeView({ markedOnly: !view.markedOnly })}
       />
+      <Chip
+        icon="bookmark-outline"
+        label={appliedSearch?.name ?? 'Saved'}
+        aria-label={appliedSearch ? `Saved: ${appliedSearch.name}` : 'Saved'}
+        isSelected={appliedSearch !== undefined}
+        {...savedSearchMenu.triggerProps}
+      />
+      {schema && (
+        <SavedSearchMenu schema={schema} {...savedSearchMenu.overlayProps} />
+      )}
       {trailingText ? (
         <Text
           variant="caption"

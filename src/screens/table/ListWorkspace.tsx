@@ -11,11 +11,14 @@ import { useWidthClass } from '../../hooks/useWidthClass';
 import type { ScreenProps } from '../../navigation/routes';
 import { updatePreferences } from '../../store/preferencesSlice';
 import { createThemedStyles } from '../../theme';
+import { useBulkActions } from '../bulk/useBulkActions';
 import { ActionMenu } from './ActionMenu';
 import { ColumnChooser } from './ColumnChooser';
 import { EmptyTable } from './EmptyTable';
 import { ListTable } from './ListTable';
+import { MarkedBar } from './MarkedBar';
 import { Sidebar } from './Sidebar';
+import { SortButton } from './SortButton';
 import { TableToolbar } from './TableToolbar';
 import { useColumnLayout } from './useColumnLayout';
 import { useOpenContact } from './useOpenContact';
@@ -33,6 +36,7 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
   const rowsQuery = useTableRows(listId);
   const { data: counts } = useListCounts(listId);
   const { paneContactId, openContact } = useOpenContact(props);
+  const bulkActions = useBulkActions(listId);
   const layout = layoutQuery.data;
   const rows = rowsQuery.data;
   const failedQuery = [schemaQuery, layoutQuery, rowsQuery].find(
@@ -88,11 +92,13 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
   );
   const actions = (
     <>
+      <SortButton schema={schema} />
       <ColumnChooser listId={listId} layout={layout} />
       <ActionMenu
         listId={listId}
         showingCount={rows?.contactIds.length ?? 0}
         counts={counts}
+        bulkActions={bulkActions}
       />
       {widthClass === 'desktop' && newContactButton}
     </>
@@ -113,6 +119,14 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
           actions={actions}
         />
         {renderTable()}
+        {counts && counts.markedCount > 0 && (
+          <MarkedBar
+            listId={listId}
+            markedCount={counts.markedCount}
+            hasSafeArea={widthClass === 'desktop'}
+            onUnmarkAll={bulkActions.unmarkAll}
+          />
+        )}
         {widthClass !== 'desktop' && (
           <BottomBar>
             <View />
@@ -120,6 +134,7 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
           </BottomBar>
         )}
       </View>
+      {bulkActions.overlays}
     </Screen>
   );
 }

@@ -1,10 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { TextInput, View } from 'react-native';
-import { getFieldIcon } from '../../components/fields/getFieldIcon';
+import { FieldMenu } from '../../components/fields/FieldMenu';
 import {
   Icon,
-  Menu,
-  MenuItem,
   SearchField,
   Text,
   Touchable,
@@ -45,15 +43,6 @@ export function QuickSearchField({
     }
   }, [shouldFocus, onFocusHandled]);
 
-  function createScopeItem(field?: Field): MenuItem {
-    return {
-      label: field?.label ?? ALL_FIELDS_LABEL,
-      icon: field ? getFieldIcon(field) : 'magnify',
-      isChecked: field === scopeField,
-      onPress: () => changeView({ quickFieldKey: field?.key ?? null }),
-    };
-  }
-
   const scopeButton = (
     <Touchable
       aria-label={`Search in: ${scopeLabel}`}
@@ -86,23 +75,19 @@ export function QuickSearchField({
         trailing={scopeButton}
         style={styles.field}
       />
-      <Menu
+      <FieldMenu
         title="Search in"
-        items={[createScopeItem()]}
-        sections={[
+        items={[
           {
-            title: 'Custom fields',
-            items: fields
-              .filter(field => field.customField)
-              .map(createScopeItem),
-          },
-          {
-            title: 'Contact',
-            items: fields
-              .filter(field => !field.customField)
-              .map(createScopeItem),
+            label: ALL_FIELDS_LABEL,
+            icon: 'magnify',
+            isChecked: !scopeField,
+            onPress: () => changeView({ quickFieldKey: null }),
           },
         ]}
+        fields={fields}
+        selectedKey={view.quickFieldKey}
+        onSelect={field => changeView({ quickFieldKey: field.key })}
         {...menu.overlayProps}
       />
     </>

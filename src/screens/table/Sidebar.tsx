@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '../../components/ui';
+import { findAppliedSearch } from '../../domain/conditions';
 import type { ListSchema } from '../../domain/list';
 import type { ListCounts } from '../../hooks/useListCounts';
 import { useViewState } from '../../hooks/useViewState';
 import { createThemedStyles } from '../../theme';
+import { useApplySavedSearch } from '../search/useApplySavedSearch';
 import { ListSwitcher } from './ListSwitcher';
 import { SidebarItem, SidebarItemProps } from './SidebarItem';
 
@@ -23,15 +25,18 @@ interface SidebarSection {
 
 /** The list's groups, saved searches and tools, in a wide window. */
 export function Sidebar({
-  schema: { list, groups, savedSearches },
+  schema,
   counts,
   runAction = action => action(),
 }: SidebarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const { list, groups, savedSearches } = schema;
   const listId = list.id;
   const [view, changeView] = useViewState(listId);
+  const applySearch = useApplySavedSearch(listId);
+  const appliedSearch = findAppliedSearch(schema, view);
 
   const sections: SidebarSection[] = [
     {
@@ -60,15 +65,9 @@ export function Sidebar({
       items: savedSearches.map(savedSearch => ({
         label: savedSearch.name,
         icon: 'bookmark-outline',
-        isSelected: savedSearch.id === view.savedSearchId,
+        isSelected: savedSearch === appliedSearch,
         onPress: () =>
-          changeView({
-            savedSearchId: savedSearch.id,
-            advancedSearch: {
-              match: savedSearch.match,
-              conditions: savedSearch.conditions,
-            },
-          }),
+          applySearch(savedSearch === appliedSearch ? null : savedSearch),
       })),
     },
     {
