@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { QueryContent } from '../../components/QueryContent';
+import { SyncStatusIndicator } from '../../components/sync/SyncStatusIndicator';
 import { TableSkeleton } from '../../components/table/TableSkeleton';
 import { useTableRows } from '../../components/table/useTableRows';
 import { BottomBar, Button, ErrorState, Screen } from '../../components/ui';
@@ -129,7 +130,9 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
         )}
         {widthClass !== 'desktop' && (
           <BottomBar>
-            <View />
+            <View style={styles.syncStatus}>
+              <SyncStatusIndicator />
+            </View>
             {newContactButton}
           </BottomBar>
         )}
@@ -142,5 +145,6 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
 const useStyles = createThemedStyles(({ spacing }) => ({
   panes: { flexDirection: 'row' },
   main: { flex: 1, minWidth: 0 },
+  syncStatus: { flex: 1, flexDirection: 'row', marginLeft: -spacing.sm },
   toolbarButton: { marginLeft: spacing.sm },
 }));

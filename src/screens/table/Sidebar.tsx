@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SyncStatusIndicator } from '../../components/sync/SyncStatusIndicator';
 import { IconButton, Text } from '../../components/ui';
 import { findAppliedSearch } from '../../domain/conditions';
 import type { ListSchema } from '../../domain/list';
@@ -14,6 +15,8 @@ import { SidebarItem, SidebarItemProps } from './SidebarItem';
 export interface SidebarProps {
   schema: ListSchema;
   counts: ListCounts | undefined;
+  /** Beside a drawer, the bottom bar shows the sync status. */
+  isInDrawer?: boolean;
   /** Runs the action of a pressed item; a drawer closes first. */
   runAction?(action: () => void): void;
 }
@@ -27,6 +30,7 @@ interface SidebarSection {
 export function Sidebar({
   schema,
   counts,
+  isInDrawer,
   runAction = action => action(),
 }: SidebarProps) {
   const styles = useStyles();
@@ -134,7 +138,9 @@ export function Sidebar({
         ))}
       </ScrollView>
       <View style={styles.footer}>
-        <View style={styles.syncStatus} />
+        <View style={styles.syncStatus}>
+          {!isInDrawer && <SyncStatusIndicator variant="sidebar" />}
+        </View>
         <IconButton
           icon="cog-outline"
           label="Settings"
@@ -165,5 +171,5 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     padding: spacing.sm,
     paddingLeft: spacing.md,
   },
-  syncStatus: { flex: 1, alignItems: 'flex-start' },
+  syncStatus: { flex: 1, flexDirection: 'row' },
 }));

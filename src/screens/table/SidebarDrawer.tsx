@@ -8,7 +8,7 @@ import { Sidebar, SidebarProps } from './Sidebar';
 const SLIDE_IN = SlideInLeft.duration(180);
 
 /** The button that opens the sidebar as a drawer at tablet width. */
-export function SidebarDrawer(props: Omit<SidebarProps, 'runAction'>) {
+export function SidebarDrawer(props: Pick<SidebarProps, 'schema' | 'counts'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { visible, open, close } = useOverlay();
@@ -42,7 +42,7 @@ export function SidebarDrawer(props: Omit<SidebarProps, 'runAction'>) {
             { paddingTop: insets.top, paddingLeft: insets.left },
           ]}
         >
-          <Sidebar {...props} runAction={closeBeforeAction} />
+          <Sidebar {...props} isInDrawer runAction={closeBeforeAction} />
         </Animated.View>
       </Overlay>
     </>
