@@ -1,0 +1,16 @@
+/** Joins `items` so that `parseList` returns them, whatever characters they contain. */
+export function formatList(items: string[]): string {
+  const text = items.map(item => item.replace(/[\\;]/g, '\\$&')).join('; ');
+  // Without a semicolon, `parseList` would split at the commas.
+  return items.length === 1 && /[,\n]/.test(text) ? `${text};` : text;
+}
+
+/** Splits `text` at semicolons or, when it has none, at commas and line breaks. */
+export function parseList(text: string): string[] {
+  const items = text.includes(';')
+    ? text.match(/(?:\\[\\;]|[^;])+/g) ?? []
+    : text.split(/[,\n]/);
+  return items
+    .map(item => item.trim().replace(/\\([\\;])/g, '$1'))
+    .filter(item => item !== '');
+}

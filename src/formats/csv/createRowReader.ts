@@ -1,0 +1,118 @@
+import {
+  addBirthday,
+  addBirthdayParts,
+  addDetail,
+  addFullName,
+  addGroupName,
+} from '../records/addValues';
+import { parseList } from '../../domain/listText';
+import {
+  createImportedContact,
+  ImportedContact,
+} from '../records/ImportRecord';
+import type { ColumnMapping } from './ColumnMapping';
+import { CsvColumn, isCellEmpty } from './CsvColumn';
+import {
+  GOOGLE_SEPARATOR,
+  groupMethodColumns,
+  readMethodColumns,
+} from './methodColumns';
+
+const GOOGLE_HEADER =
+  /^(\S+ \d+ - (Value|Formatted)|Group Membership|Phonetic First Name)$/i;
+/** "Venn, Marisol", but not "Acme, Inc." or "Rooke, Jr.". */
+const FAMILY_NAME_FIRST = /^([^\s,]+), *(?!(?:Inc|LLC|Ltd|Jr|Sr)\b)([^,]+)$/i;
+
+function readFullName(contact: ImportedContact, fullName: string): void {
+  const match =
+    fullName === contact.company ? null : FAMILY_NAME_FIRST.exec(fullName);
+  addFullName(contact, match ? `${match[2]} ${match[1]}` : fullName);
+}
+
+/** Returns the function that turns the cells of one record into a contact. */
+export function createRowReader(
+  columns: CsvColumn[],
+  mappings: ColumnMapping[],
+): (cells: string[]) => ImportedContact {
+  const isGoogle = columns.some(column => GOOGLE_HEADER.test(column.header));
+  const methodGroups = groupMethodColumns(mappings);
+  const otherColumns = columns
+    .map((column, index) => ({ column, index, mapping: mappings[index] }))
+    .filter(({ mapping }) => !['method', 'ignore'].includes(mapping.target));
+  const placeholderColumns = columns
+    .map((column, index) => ({ column, index }))
+    .filter(({ column }) => column.placeholder);
+
+  return rawCells => {
+    const cells = [...rawCells];
+    for (const { column, index } of placeholderColumns) {
+      cells[index] = isCellEmpty(column, cells[index] ?? '')
+        ? ''
+        : cells[index];
+    }
+    const contact = createImportedContact();
+    const parts = { fullName: '', birthYear: '', birthMonth: '', birthDay: '' };
+    for (const { column, index, mapping } of otherColumns) {
+      const text = cells[index];
+      if (!text) {
+        continue;
+      }
+      switch (mapping.target) {
+        case 'givenName':
+        case 'middleName':
+        case 'familyName':
+        case 'company':
+        case 'title':
+        case 'richNotes':
+          contact[mapping.target] += contact[mapping.target]
+            ? ` ${text}`
+            : text;
+          break;
+        case 'fullName':
+        case 'birthYear':
+        case 'birthMonth':
+        case 'birthDay':
+          parts[mapping.target] += parts[mapping.target] ? ` ${text}` : text;
+          break;
+        case 'birthday':
+          addBirthday(contact, text);
+          break;
+        case 'groups':
+          for (const name of isGoogle
+            ? text.split(GOOGLE_SEPARATOR)
+            : parseList(text)) {
+            addGroupName(contact, name.trim());
+          }
+          break;
+        case 'notes':
+          contact.notes.push(text);
+          break;
+        case 'detail':
+          addDetail(contact, column.header, text);
+          break;
+        case 'field':
+          contact.values.push({
+            field: mapping.field,
+            text,
+            isCanonical: mapping.isCanonical,
+          });
+          break;
+      }
+    }
+    for (const group of methodGroups) {
+      if (group.parts.some(({ index }) => cells[index])) {
+        readMethodColumns(contact, group, cells, isGoogle);
+      }
+    }
+    if (parts.birthYear || parts.birthMonth || parts.birthDay) {
+      addBirthdayParts(
+        contact,
+        parts.birthYear,
+        parts.birthMonth,
+        parts.birthDay,
+      );
+    }
+    readFullName(contact, parts.fullName);
+    return contact;
+  };
+}

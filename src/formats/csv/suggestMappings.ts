@@ -1,0 +1,150 @@
+import { isValidEmail } from '../../domain/method';
+import { createUniqueName } from '../../domain/names';
+import { foldText } from '../../domain/text';
+import type { FieldDefinition } from '../records/ImportRecord';
+import type { ColumnMapping, MethodMapping } from './ColumnMapping';
+import type { CsvColumn } from './CsvColumn';
+import { parseFieldHeader } from './kithbookHeaders';
+import { getHeaderAlias, recognizeHeader } from './recognizeHeader';
+
+type Suggestion = ColumnMapping | null;
+
+const SINGLE_COLUMN_TARGETS = new Set([
+  'givenName',
+  'middleName',
+  'familyName',
+  'fullName',
+  'company',
+  'title',
+  'birthday',
+]);
+
+/** Applies the meanings that depend on the other headers. */
+function resolveAmbiguity(
+  suggestion: Suggestion,
+  alias: string,
+  targets: (string | undefined)[],
+): Suggestion {
+  // Beside "Job Title", Outlook's "Title" is "Dr." or "Ms".
+  if (
+    alias === 'title' &&
+    targets.filter(target => target === 'title').length > 1
+  ) {
+    return { target: 'detail' };
+  }
+  // Beside "Vorname" or "Prénom", "Name" or "Nom" is the family name.
+  if (
+    /^(name|nom|naam)$/.test(alias) &&
+    targets.includes('givenName') &&
+    !targets.includes('familyName')
+  ) {
+    return { target: 'familyName' };
+  }
+  // Beside "Surname", "Name" is the given name.
+  if (
+    alias === 'name' &&
+    targets.includes('familyName') &&
+    !targets.includes('givenName')
+  ) {
+    return { target: 'givenName' };
+  }
+  if (suggestion?.target === 'birthday' && targets.includes('birthMonth')) {
+    return { target: 'birthDay' };
+  }
+  return suggestion;
+}
+
+function isAddress(suggestion: Suggestion): suggestion is MethodMapping {
+  return suggestion?.target === 'method' && suggestion.kind === 'address';
+}
+
+/**
+ * Joins a street column that no city, postcode or other part accompanies to the address that has them:
+ * "Street 2" is a second line, and "Home Address" belongs to a plain "City".
+ */
+function joinStreetLine(street: MethodMapping, suggestions: Suggestion[]) {
+  const addresses = suggestions.filter(isAddress);
+  const parts = addresses.filter(address => address.part !== 'street');
+  const owner =
+    parts.find(
+      ({ label, number }) => label === street.label && number === street.number,
+    ) ??
+    parts.find(({ label }) => label === street.label) ??
+    parts.find(
+      part =>
+        !addresses.some(
+          address => address.part === 'street' && address.label === part.label,
+        ),
+    );
+  return {
+    ...street,
+    label: owner?.label ?? street.label,
+    number: owner?.number ?? '',
+  };
+}
+
+function suggestOtherMapping(
+  column: CsvColumn,
+  fields: FieldDefinition[],
+  newFieldNames: string[],
+): ColumnMapping {
+  if (column.samples.length === 0) {
+    return { target: 'ignore' };
+  }
+  if (
+    /^Column \d+$/.test(column.header) &&
+    column.samples.every(isValidEmail)
+  ) {
+    return {
+      target: 'method',
+      kind: 'email',
+      part: 'value',
+      label: '',
+      number: '',
+    };
+  }
+  const name = createUniqueName(
+    column.header.replace(/\s+/g, ' '),
+    newFieldNames,
+  );
+  newFieldNames.push(name);
+  const field = fields.find(
+    candidate => foldText(candidate.name) === foldText(name),
+  ) ?? { name, type: 'text', choices: [] };
+  return { target: 'field', field, isCanonical: false };
+}
+
+/**
+ * Returns a mapping for each of `columns`. A column with an unknown header goes to the field of that
+ * name among `fields`, else to a new text field; an empty one is ignored.
+ */
+export function suggestMappings(
+  columns: CsvColumn[],
+  fields: FieldDefinition[],
+): ColumnMapping[] {
+  const recognized = columns.map(({ header }): Suggestion => {
+    const field = parseFieldHeader(header);
+    return field
+      ? { target: 'field', field, isCanonical: true }
+      : recognizeHeader(header);
+  });
+  const targets = recognized.map(suggestion => suggestion?.target);
+  const usedTargets = new Set<string>();
+  const newFieldNames: string[] = [];
+  return columns.map((column, index) => {
+    const alias = getHeaderAlias(column.header);
+    const suggestion = resolveAmbiguity(recognized[index], alias, targets);
+    if (suggestion === null || usedTargets.has(suggestion.target)) {
+      return suggestOtherMapping(column, fields, newFieldNames);
+    }
+    if (
+      SINGLE_COLUMN_TARGETS.has(suggestion.target) &&
+      column.samples.length > 0
+    ) {
+      usedTargets.add(suggestion.target);
+    }
+    return isAddress(suggestion) && suggestion.part === 'street'
+      ? joinStreetLine(suggestion, recognized)
+      : suggestion;
+  });
+}

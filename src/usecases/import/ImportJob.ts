@@ -1,0 +1,175 @@
+import { formatDisplayName, hasRequiredName } from '../../domain/contact';
+import { isDiskFullError } from '../../domain/errors';
+import { formatMethodValue } from '../../domain/method';
+import { reportProgress, TaskControl } from '../../domain/progress';
+import type {
+  ImportedContact,
+  ImportedGroup,
+  ImportRecord,
+} from '../../formats/records/ImportRecord';
+import type { PhotoStore } from '../../services/PhotoStore';
+import type { ContactConverter } from './ContactConverter';
+import type { ExistingContacts } from './ExistingContacts';
+import { findSizeProblem } from './findSizeProblem';
+import type {
+  RecordReference,
+  ReportedValue,
+  SkippedRecord,
+  SkipReason,
+} from './ImportSummary';
+import type { ImportWriter, PendingContact } from './ImportWriter';
+
+/** Bounds the time for which one transaction occupies the JavaScript thread and the database. */
+const BATCH_SIZE = 200;
+const MAX_BATCH_LENGTH = 500_000;
+const MAX_REPORTED_LENGTH = 200;
+
+export interface SourceRecord {
+  record: ImportRecord;
+  /** "Row 7" or "Card 6"; empty for a device contact. */
+  location: string;
+}
+
+interface BatchEntry extends PendingContact {
+  reportedValues: ReportedValue[];
+  hasDetails: boolean;
+}
+
+export interface ImportJobOptions {
+  photos: PhotoStore;
+  converter: ContactConverter;
+  writer: ImportWriter;
+  existingContacts: ExistingContacts;
+  shouldSkipIdentical: boolean;
+  recordCount: number;
+  control: TaskControl;
+}
+
+export function getRecordName(record: ImportRecord): string {
+  if (record.type !== 'contact') {
+    return record.name;
+  }
+  const [method] = record.methods;
+  return formatDisplayName(record) || (method ? formatMethodValue(method) : '');
+}
+
+/** Adds or skips each record of one import. Its results cover committed contacts only. */
+export class ImportJob {
+  readonly skippedRecords: SkippedRecord[] = [];
+  readonly reportedValues: ReportedValue[] = [];
+  detailContactCount = 0;
+  private readonly groups: ImportedGroup[] = [];
+  private batch: BatchEntry[] = [];
+  private batchLength = 0;
+  private readCount = 0;
+
+  constructor(private readonly options: ImportJobOptions) {}
+
+  async addRecords(records: SourceRecord[]): Promise<void> {
+    const { control, recordCount } = this.options;
+    for (const { record, location } of records) {
+      const reference = {
+        index: this.readCount,
+        location,
+        name: getRecordName(record).slice(0, MAX_REPORTED_LENGTH),
+      };
+      const reason = await this.addRecord(record, reference);
+      if (reason !== null) {
+        this.skippedRecords.push({ ...reference, reason });
+      }
+      this.readCount += 1;
+      if (
+        this.readCount % BATCH_SIZE === 0 ||
+        this.batchLength > MAX_BATCH_LENGTH
+      ) {
+        await this.commitBatch();
+        reportProgress(control, this.readCount, recordCount);
+      }
+    }
+  }
+
+  async finish(): Promise<void> {
+    await this.commitBatch();
+    for (const group of this.groups) {
+      await this.options.writer.writeGroup(group);
+    }
+  }
+
+  /** Returns why `record` is skipped, or null when it has joined the batch. */
+  private async addRecord(
+    record: ImportRecord,
+    reference: RecordReference,
+  ): Promise<SkipReason | null> {
+    const { converter, existingContacts, shouldSkipIdentical } = this.options;
+    if (record.type === 'damaged') {
+      return record.reason;
+    }
+    if (record.type === 'group') {
+      this.groups.push(record);
+      return 'groupCard';
+    }
+    if (!hasRequiredName(record)) {
+      return 'noName';
+    }
+    if (existingContacts.hasSystemContact(record.systemContactId)) {
+      return 'alreadyImported';
+    }
+    const photoRef =
+      record.photo && (await this.storePhoto(record, record.photo));
+    const content = converter.convertContact(record);
+    content.photoRef = photoRef;
+    const sizeProblem = findSizeProblem(content);
+    if (sizeProblem !== null) {
+      return sizeProblem;
+    }
+    if (shouldSkipIdentical && existingContacts.hasIdenticalContact(content)) {
+      return 'identical';
+    }
+    this.batchLength += content.notesRich.length;
+    this.batch.push({
+      content,
+      uid: record.uid,
+      hasDetails: record.details.length > 0,
+      reportedValues: record.rejectedValues.map(value => ({
+        ...reference,
+        ...value,
+        text: value.text.slice(0, MAX_REPORTED_LENGTH),
+      })),
+    });
+    return null;
+  }
+
+  private async storePhoto(
+    contact: ImportedContact,
+    photo: NonNullable<ImportedContact['photo']>,
+  ): Promise<string | null> {
+    const { photos, control, recordCount } = this.options;
+    reportProgress(control, this.readCount, recordCount);
+    try {
+      return await ('base64' in photo
+        ? photos.addImageBytes(photo.base64)
+        : photos.addImage(photo.source));
+    } catch (error) {
+      if (isDiskFullError(error)) {
+        throw error;
+      }
+      contact.rejectedValues.push({
+        label: 'Photo',
+        text: '',
+        problem: 'unreadablePhoto',
+      });
+      return null;
+    }
+  }
+
+  private async commitBatch(): Promise<void> {
+    const { batch } = this;
+    this.batch = [];
+    this.batchLength = 0;
+    await this.options.writer.writeContacts(batch);
+    for (const { reportedValues, hasDetails } of batch) {
+      reportedValues.forEach(value => this.reportedValues.push(value));
+      this.detailContactCount += hasDetails ? 1 : 0;
+    }
+  }
+}
