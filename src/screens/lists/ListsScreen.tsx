@@ -1,3 +1,4 @@
+import { DraftBanners } from '../../components/contacts/DraftBanners';
 import { QueryContent } from '../../components/QueryContent';
 import { TaskDialog } from '../../components/TaskDialog';
 import { Button, EmptyState, IconButton, Screen } from '../../components/ui';
@@ -44,6 +45,7 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
       }
       footer={newListButton}
     >
+      <DraftBanners lists={activeLists} />
       <QueryContent query={query}>
         {lists => (
           <>
