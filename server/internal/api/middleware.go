@@ -11,6 +11,8 @@ import (
 
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"kithbook/server/internal/auth"
 )
@@ -20,6 +22,16 @@ const (
 	RequestTimeout = 60 * time.Second
 	identityKey    = "identity"
 )
+
+// CompressResponses gzips the JSON responses of handler that exceed 1 KiB.
+func CompressResponses(handler http.Handler) (http.Handler, error) {
+	wrap, err := gzhttp.NewWrapper(
+		gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false), gzhttp.ContentTypes([]string{"application/json"}))
+	if err != nil {
+		return nil, fmt.Errorf("configure gzip: %w", err)
+	}
+	return wrap(handler), nil
+}
 
 // logRequest logs the route pattern, never the URL, the client's address or a body.
 func (s *Server) logRequest(c *gin.Context) {

@@ -9,7 +9,6 @@ import (
 	"sync"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"kithbook/server/internal/auth"
@@ -68,10 +67,8 @@ func (s *Server) BuildRouter() (*gin.Engine, error) {
 	private.POST("/auth/sign-out", s.signOut)
 	private.DELETE("/account", s.deleteAccount)
 	private.GET("/photos/:hash", s.downloadPhoto)
-
-	compressed := private.Group("", gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(1024)))
-	compressed.POST("/sync/push", limitBody(maxPushBodyBytes), s.pushChanges)
-	compressed.GET("/sync/pull", s.pullChanges)
+	private.POST("/sync/push", limitBody(maxPushBodyBytes), s.pushChanges)
+	private.GET("/sync/pull", s.pullChanges)
 	return router, nil
 }
 

@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"net"
 	"net/http"
 	"strconv"
 
@@ -90,11 +91,11 @@ func (s *Server) pullChanges(c *gin.Context) {
 	}
 	c.Header("Content-Type", "application/json; charset=utf-8")
 	// A write fails only when the client has gone.
-	_, _ = c.Writer.Write(body)
+	_, _ = body.WriteTo(c.Writer)
 }
 
 // buildPullBody appends the records as text; encoding/json would parse megabytes again.
-func (s *Server) buildPullBody(ctx context.Context, userID uuid.UUID, since, seenTag records.Tag, limit int) ([]byte, error) {
+func (s *Server) buildPullBody(ctx context.Context, userID uuid.UUID, since, seenTag records.Tag, limit int) (net.Buffers, error) {
 	page, err := s.Records.Pull(ctx, userID, since, seenTag, limit)
 	if err != nil {
 		return nil, err
@@ -107,7 +108,7 @@ func (s *Server) buildPullBody(ctx context.Context, userID uuid.UUID, since, see
 	if err != nil {
 		return nil, err
 	}
-	return bytes.Join([][]byte{bytes.TrimSuffix(metadata, []byte("}")), []byte(`,"records":`), page.RecordsJSON, []byte("}")}, nil), nil
+	return net.Buffers{bytes.TrimSuffix(metadata, []byte("}")), []byte(`,"records":`), page.RecordsJSON, []byte("}")}, nil
 }
 
 func (s *Server) downloadPhoto(c *gin.Context) {

@@ -25,6 +25,10 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	if err != nil {
 		return err
 	}
+	handler, err := api.CompressResponses(a.Router)
+	if err != nil {
+		return err
+	}
 	stopWorker, err := a.queue.StartWorker(
 		jobs.Handlers{SendSignInMail: a.api.Auth.SendCode, RunCleanup: a.RunCleanup}, a.options.CleanupInterval)
 	if err != nil {
@@ -39,7 +43,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	background.Go(func() { live.Listen(ctx, connectionConfig, a.api.Hub, a.options.Logger) })
 
 	server := &http.Server{
-		Handler:           a.Router,
+		Handler:           handler,
 		ReadHeaderTimeout: 10 * time.Second,
 		ReadTimeout:       api.RequestTimeout,
 		WriteTimeout:      2 * api.RequestTimeout,

@@ -47,9 +47,10 @@ func (s *Service) Push(ctx context.Context, userID uuid.UUID, seenTag Tag, recor
 		}
 
 		changes := changeSet{
-			current: current,
-			latest:  Tag{sequence: latest.sequence, token: rand.Text()[:tokenLength]},
-			now:     s.Now().UnixMilli(),
+			current:        current,
+			hasOnlyNewKeys: len(current) == 0,
+			latest:         Tag{sequence: latest.sequence, token: rand.Text()[:tokenLength]},
+			now:            s.Now().UnixMilli(),
 		}
 		for index := range records {
 			if outcome.Results[index], err = changes.resolve(&records[index]); err != nil {

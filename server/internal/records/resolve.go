@@ -30,7 +30,9 @@ type Rejection struct {
 type changeSet struct {
 	// current holds the stored records that the push touches, with its writes applied.
 	current map[Key]*Stored
-	writes  []write
+	// hasOnlyNewKeys is true when none of those records was stored before.
+	hasOnlyNewKeys bool
+	writes         []write
 	// latest is the tag of the last write. Its token is this push's from the start.
 	latest Tag
 	now    int64

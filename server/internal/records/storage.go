@@ -17,6 +17,13 @@ const (
 	withoutPayload payloadColumn = "NULL"
 )
 
+const replaceExisting = `
+	ON CONFLICT (user_id, type, id) DO UPDATE SET
+		token = excluded.token, stored_at = excluded.stored_at, sequence = excluded.sequence,
+		updated_at = excluded.updated_at, device_id = excluded.device_id, versions = excluded.versions,
+		purged = excluded.purged, payload = excluded.payload, payload_bytes = excluded.payload_bytes,
+		photo_hash = excluded.photo_hash, conflict_id = excluded.conflict_id`
+
 // findRecords makes one primary key lookup per key. LIMIT stops the planner from turning the
 // lateral join into a scan of the whole account.
 func findRecords(tx *gorm.DB, userID uuid.UUID, keys []Key, payload payloadColumn) (map[Key]*Stored, error) {
@@ -79,18 +86,18 @@ func saveChanges(tx *gorm.DB, userID uuid.UUID, changes *changeSet) error {
 		photoHashes, conflictIDs = append(photoHashes, write.photoHash), append(conflictIDs, record.conflictID)
 	}
 
+	// A plain insert is faster, and a first upload is the largest push.
+	conflictClause := replaceExisting
+	if changes.hasOnlyNewKeys {
+		conflictClause = ""
+	}
 	err := tx.Exec(`
 		INSERT INTO records (user_id, token, stored_at, type, id, sequence, updated_at, device_id,
 			versions, purged, payload, payload_bytes, photo_hash, conflict_id)
 		SELECT ?, ?, ?, type, id, sequence, updated_at, device_id,
 			versions::json, purged, payload::json, octet_length(payload), photo_hash, conflict_id
 		FROM unnest(?::text[], ?::text[], ?::bigint[], ?::bigint[], ?::text[], ?::text[], ?::boolean[], ?::text[], ?::text[], ?::text[])
-			AS written (type, id, sequence, updated_at, device_id, versions, purged, payload, photo_hash, conflict_id)
-		ON CONFLICT (user_id, type, id) DO UPDATE SET
-			token = excluded.token, stored_at = excluded.stored_at, sequence = excluded.sequence,
-			updated_at = excluded.updated_at, device_id = excluded.device_id, versions = excluded.versions,
-			purged = excluded.purged, payload = excluded.payload, payload_bytes = excluded.payload_bytes,
-			photo_hash = excluded.photo_hash, conflict_id = excluded.conflict_id`,
+			AS written (type, id, sequence, updated_at, device_id, versions, purged, payload, photo_hash, conflict_id)`+conflictClause,
 		userID, changes.latest.token, changes.now,
 		database.BindArray(types), database.BindArray(ids), database.BindArray(sequences),
 		database.BindArray(updatedAts), database.BindArray(deviceIDs), database.BindArray(versions),
