@@ -16,6 +16,9 @@ import (
 	"kithbook/server/internal/records"
 )
 
+// statusClientClosedRequest keeps an abandoned request from being logged as a server failure.
+const statusClientClosedRequest = 499
+
 // apiError is the ApiError schema.
 type apiError struct {
 	status            int
@@ -49,9 +52,12 @@ var errUnavailable = &apiError{status: http.StatusServiceUnavailable, Code: "una
 
 // abortWithError answers with err's code. The details of a server failure go only to the log.
 func abortWithError(c *gin.Context, err error) {
+	if errors.Is(err, context.Canceled) {
+		c.AbortWithStatus(statusClientClosedRequest)
+		return
+	}
 	response := convertError(err)
-	isClientGone := errors.Is(c.Request.Context().Err(), context.Canceled)
-	if response.status >= http.StatusInternalServerError && !isClientGone {
+	if response.status >= http.StatusInternalServerError {
 		_ = c.Error(err)
 	}
 	if response.RetryAfterSeconds > 0 {

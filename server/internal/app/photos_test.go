@@ -147,3 +147,22 @@ func TestPhotoInsideAPushedConflictIsMissing(t *testing.T) {
 
 	assert.Equal(t, []string{portrait.Hash}, alice.pushRecords(conflict).MissingPhotos)
 }
+
+func TestCleanupDuringAPushDoesNotShortenTheRemovalDelay(t *testing.T) {
+	server := startServer(t)
+	alice, portrait, original := server.signIn(aliceEmail), newPhoto("a"), newContact("1", `{}`)
+	withPhoto := editRecord(original, "phone", 2000, string(newContactWithPhoto("1", portrait).Payload))
+	alice.pushRecord(original)
+	unblock := server.blockRecord("1")
+	waitForPush := runInBackground(func() pushReply { return alice.pushWithPhoto(portrait, withPhoto) })
+	server.waitForConnections(1, isWaitingForLock)
+	server.runCleanupAt(0)
+	unblock()
+	waitForPush()
+
+	server.runCleanupAt(30 * day)
+	alice.pushRecord(editRecord(withPhoto, "phone", 3000, `{}`))
+	server.runCleanupAt(31 * day)
+
+	assert.Equal(t, http.StatusOK, alice.downloadPhoto(portrait.Hash).status)
+}

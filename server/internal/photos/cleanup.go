@@ -33,6 +33,15 @@ func (s *Service) DeleteUnreferenced(ctx context.Context) error {
 		return fmt.Errorf("mark unreferenced photos: %w", err)
 	}
 
+	// A photo can be marked between its upload and the commit of its record.
+	err = db.Exec(`
+		UPDATE photos SET unreferenced_since = NULL WHERE (user_id, hash) IN (
+			SELECT user_id, hash FROM photos WHERE unreferenced_since IS NOT NULL AND ` + isReferenced + `
+			FOR UPDATE SKIP LOCKED)`).Error
+	if err != nil {
+		return fmt.Errorf("unmark referenced photos: %w", err)
+	}
+
 	cutoff := now.Add(-unreferencedRetention)
 	var keys []photoKey
 	if err := db.Table("photos").Where("unreferenced_since < ?", cutoff).Find(&keys).Error; err != nil {
