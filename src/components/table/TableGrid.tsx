@@ -53,7 +53,7 @@ export function TableGrid({
   const styles = useStyles();
   const locale = useLocale();
   const { fontScale } = useWindowDimensions();
-  const { rowCache, rowHeight, sortLevels, fractionDigitsByKey } = rows;
+  const { rowCache, rowHeight, sortLevels, fractionalKeys } = rows;
   const { quickText, quickFieldKey } = rows.viewState;
   const headerHeight = getHeaderHeight(fontScale);
   const geometry = useMemo(
@@ -80,7 +80,7 @@ export function TableGrid({
       scrollingColumns,
       shownFields: geometry.shownFields,
       allFields: fields,
-      format: { locale, groups, fontScale, fractionDigitsByKey },
+      format: { locale, groups, fontScale, fractionalKeys },
       search: {
         words: splitSearchWords(quickText),
         fieldKey: findField(fields, quickFieldKey ?? '')?.key ?? null,
@@ -98,7 +98,7 @@ export function TableGrid({
       locale,
       groups,
       fontScale,
-      fractionDigitsByKey,
+      fractionalKeys,
       quickText,
       quickFieldKey,
       pinnedStyle,

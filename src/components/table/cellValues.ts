@@ -11,15 +11,14 @@ import {
 import { isBlank } from '../../domain/text';
 import { extractPlainText } from '../../formats/notes/plainText';
 
-/** The most fraction digits that a number is padded to. */
-const MAX_PADDED_FRACTION_DIGITS = 2;
+const PADDED_FRACTION_DIGITS = 2;
 
 export interface CellFormat {
   locale: Locale;
   groups: Group[];
   fontScale: number;
-  /** The fraction digits that the numbers of a field are padded to, so that they line up. */
-  fractionDigitsByKey: Record<string, number>;
+  /** The number fields that hold a fraction. All their numbers are padded, so that they line up. */
+  fractionalKeys: string[];
 }
 
 function getMethodValues(
@@ -83,7 +82,7 @@ export function getCellValues(
     return [];
   }
   if (typeof value === 'number') {
-    const fractionDigits = format.fractionDigitsByKey[field.key];
+    const fractionDigits = format.fractionalKeys.includes(field.key) ? PADDED_FRACTION_DIGITS : 0;
     return [formatNumber(value, format.locale, fractionDigits)];
   }
   return Array.isArray(value)
@@ -91,24 +90,15 @@ export function getCellValues(
     : [formatCustomValue(field.customField.type, value, format.locale)];
 }
 
-/** Returns `digitsByKey` raised to the fraction digits in `contacts`, or the same object when none is higher. */
-export function raiseFractionDigits(
-  digitsByKey: Record<string, number>,
-  contacts: Contact[],
-): Record<string, number> {
-  let raisedDigits = digitsByKey;
+/** Returns `keys` and the keys under which `contacts` hold a fraction, or `keys` itself when there is no new one. */
+export function addFractionalKeys(keys: string[], contacts: Contact[]): string[] {
+  const keySet = new Set(keys);
   for (const contact of contacts) {
     for (const [key, value] of Object.entries(contact.custom)) {
       if (typeof value === 'number' && !Number.isInteger(value)) {
-        const digitCount = Math.min(
-          String(value).split('.')[1]?.length ?? 0,
-          MAX_PADDED_FRACTION_DIGITS,
-        );
-        if (digitCount > (raisedDigits[key] ?? 0)) {
-          raisedDigits = { ...raisedDigits, [key]: digitCount };
-        }
+        keySet.add(key);
       }
     }
   }
-  return raisedDigits;
+  return keySet.size > keys.length ? [...keySet] : keys;
 }

@@ -5,7 +5,7 @@ import type { ViewState } from '../../domain/view';
 import { CurrentView, useCurrentView } from '../../hooks/useCurrentView';
 import type { QueryResult } from '../../hooks/useDatabaseQuery';
 import { useViewState } from '../../hooks/useViewState';
-import { raiseFractionDigits } from './cellValues';
+import { addFractionalKeys } from './cellValues';
 import { ContactRowCache } from './ContactRowCache';
 import { getRowHeight } from './tableGeometry';
 
@@ -17,7 +17,7 @@ export interface TableRows extends CurrentView {
   rowHeight: number;
   /** The most rows that the window can show at once. */
   windowRowCount: number;
-  fractionDigitsByKey: Record<string, number>;
+  fractionalKeys: string[];
 }
 
 interface LoadedView {
@@ -36,12 +36,12 @@ export function useTableRows(listId: string): QueryResult<TableRows> {
   const [loadedView, setLoadedView] = useState<LoadedView>();
   const loadedViewStateRef = useRef<ViewState>(undefined);
   const [loadError, setLoadError] = useState<unknown>();
-  const [fractionDigitsByKey, setFractionDigits] = useState({});
+  const [fractionalKeys, setFractionalKeys] = useState<string[]>([]);
   const [rowCache] = useState(
     () =>
       new ContactRowCache(services, {
         onLoad: contacts =>
-          setFractionDigits(digits => raiseFractionDigits(digits, contacts)),
+          setFractionalKeys(keys => addFractionalKeys(keys, contacts)),
         onError: setLoadError,
       }),
   );
@@ -79,9 +79,9 @@ export function useTableRows(listId: string): QueryResult<TableRows> {
         rowCache,
         rowHeight,
         windowRowCount,
-        fractionDigitsByKey,
+        fractionalKeys,
       },
-    [loadedView, rowCache, rowHeight, windowRowCount, fractionDigitsByKey],
+    [loadedView, rowCache, rowHeight, windowRowCount, fractionalKeys],
   );
   const retryLoad = useCallback(() => {
     setLoadError(undefined);

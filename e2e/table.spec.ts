@@ -1,0 +1,258 @@
+import type { Page } from '@playwright/test';
+import {
+  addContacts,
+  createList,
+  expect,
+  expectRows,
+  getColumnHeader,
+  getMarkBox,
+  getRow,
+  getRowButton,
+  getRowNames,
+  loadSampleList,
+  navigateTo,
+  openApp,
+  test,
+  VIEWPORTS,
+} from './support';
+
+async function createSmallList(page: Page): Promise<string> {
+  const listId = await createList(page);
+  await addContacts(page, listId, [
+    { givenName: 'Priya', familyName: 'Anand', company: 'Zenith' },
+    { givenName: 'Marcus', familyName: 'Bell', company: 'Acme' },
+    { givenName: 'Mei', familyName: 'Chen', notesRich: 'Met in **Lisbon**' },
+    { givenName: 'Owen', familyName: 'Davies', company: 'Larch' },
+  ]);
+  await expectRows(page, ALL_NAMES);
+  return listId;
+}
+
+/** Scrolls the rows down and returns the names on screen. */
+async function scrollRows(page: Page, rowCount: number): Promise<string[]> {
+  await expect.poll(() => getRowNames(page)).not.toEqual([]);
+  const [firstName] = await getRowNames(page);
+  await page
+    .getByTestId('table-rows')
+    .evaluate((list, top) => list.scrollTo({ top }), rowCount * 48);
+  await expect(getRowButton(page, firstName)).toHaveCount(0);
+  await expect
+    .poll(async () => (await getRowNames(page)).length)
+    .toBeGreaterThan(10);
+  await expect(page.getByTestId('skeleton-row')).toHaveCount(0);
+  return getRowNames(page);
+}
+
+async function getTopRowName(page: Page): Promise<string> {
+  return (await getRowNames(page))[0];
+}
+
+const ALL_NAMES = ['Priya Anand', 'Marcus Bell', 'Mei Chen', 'Owen Davies'];
+
+test('Acceptance 1: a new list shows an empty table that prompts to add a contact', async ({
+  page,
+}) => {
+  await page.getByRole('button', { name: 'New list' }).first().click();
+  await page.getByRole('textbox', { name: 'List name' }).fill('Work');
+  await page.getByRole('button', { name: 'Create' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Work' })).toBeVisible();
+  await expect(page.getByText('No contacts yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add a contact' })).toBeVisible();
+});
+
+test('Acceptance 5: with "Marked only", card paging reaches only the marked contacts', async ({
+  page,
+}) => {
+  await createSmallList(page);
+  await getMarkBox(page, 'Marcus Bell').click();
+  await getMarkBox(page, 'Owen Davies').click();
+  await page.getByRole('checkbox', { name: 'Marked only' }).click();
+  await expectRows(page, ['Marcus Bell', 'Owen Davies']);
+
+  await getRowButton(page, 'Marcus Bell').click();
+  await expect(page.getByRole('heading', { name: 'Marcus Bell' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Previous' })).toBeDisabled();
+  await page.getByRole('button', { name: 'Next' }).click();
+  await expect(page.getByRole('heading', { name: 'Owen Davies' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('a header tap cycles through ascending, descending and off', async ({
+  page,
+}) => {
+  await createSmallList(page);
+  const header = getColumnHeader(page, 'Company');
+
+  await header.tap();
+  await expectRows(page, ['Marcus Bell', 'Owen Davies', 'Priya Anand', 'Mei Chen']);
+  await header.tap();
+  await expectRows(page, ['Priya Anand', 'Owen Davies', 'Marcus Bell', 'Mei Chen']);
+  await header.tap();
+  await expectRows(page, ALL_NAMES);
+});
+
+test('a row names the hidden field that matched the search', async ({ page }) => {
+  await createSmallList(page);
+  await page.getByRole('searchbox').fill('lisbon');
+
+  await expectRows(page, ['Mei Chen']);
+  await expect(getRow(page, 'Mei Chen')).toContainText('Notes: Met in Lisbon');
+  await expect(page.getByTestId('search-match')).toHaveText('Lisbon');
+});
+
+test('the scope menu limits the search to one field', async ({ page }) => {
+  await createSmallList(page);
+  await page.getByRole('searchbox').fill('ar');
+  await expectRows(page, ['Marcus Bell', 'Owen Davies']);
+
+  await page.getByRole('button', { name: 'Search in: All fields' }).click();
+  await page.getByRole('menuitem', { name: 'Company' }).click();
+  await expectRows(page, ['Owen Davies']);
+});
+
+test('"Clear filters" brings every contact back', async ({ page }) => {
+  await createSmallList(page);
+  await page.getByRole('searchbox').fill('zanzibar');
+  await expect(page.getByText('No contacts match')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Clear filters' }).click();
+  await expectRows(page, ALL_NAMES);
+});
+
+test('the search, the sort, the marks and the columns survive a restart', async ({
+  page,
+}) => {
+  const listId = await createSmallList(page);
+  await page.getByRole('searchbox').fill('m');
+  await getColumnHeader(page, 'Name').click();
+  await expectRows(page, ['Mei Chen', 'Marcus Bell']);
+  await page.getByRole('button', { name: 'Columns' }).click();
+  await page.getByRole('switch', { name: 'Company' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await getMarkBox(page, 'Mei Chen').click();
+  await expect(page.getByText('1 marked')).toBeVisible();
+
+  await openApp(page);
+  await navigateTo(page, 'Table', { listId });
+
+  await expectRows(page, ['Mei Chen', 'Marcus Bell']);
+  await expect(page.getByRole('searchbox')).toHaveValue('m');
+  await expect(getMarkBox(page, 'Mei Chen')).toBeChecked();
+  await expect(getColumnHeader(page, 'Company')).toHaveCount(0);
+});
+
+test('contacts that are added above the visible rows do not move them', async ({
+  page,
+}) => {
+  const listId = await loadSampleList(page, 300);
+  const names = await scrollRows(page, 150);
+
+  await addContacts(page, listId, [{ familyName: 'Aaa' }, { familyName: 'Aab' }]);
+
+  await expect(page.getByText('302 contacts').last()).toBeVisible();
+  await expect
+    .poll(() => page.getByTestId('table-rows').evaluate(list => list.scrollTop))
+    .toBe(152 * 48);
+  await expectRows(page, names);
+});
+
+test('a contact that is added above the first row shows while the table is at the top', async ({
+  page,
+}) => {
+  const listId = await loadSampleList(page, 100);
+  await expect.poll(() => getTopRowName(page)).toBeDefined();
+
+  await addContacts(page, listId, [{ familyName: 'Aaa' }]);
+
+  await expect.poll(() => getTopRowName(page)).toBe('Aaa');
+});
+
+test('a new sort starts at the top', async ({ page }) => {
+  const listId = await loadSampleList(page, 300);
+  await addContacts(page, listId, [{ familyName: 'Zzz' }]);
+  await scrollRows(page, 150);
+
+  await getColumnHeader(page, 'Name').click();
+
+  await expect.poll(() => getTopRowName(page)).toBe('Zzz');
+});
+
+test('the scroll position is the same after a card is closed', async ({ page }) => {
+  await loadSampleList(page, 300);
+  const names = await scrollRows(page, 150);
+
+  await getRowButton(page, names[3]).first().click();
+  await expect(page.getByRole('heading', { name: names[3] })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expectRows(page, names);
+});
+
+test('the route parameter shouldFocusSearch puts the cursor in the search field', async ({
+  page,
+}) => {
+  const listId = await createSmallList(page);
+
+  await navigateTo(page, 'Table', { listId, shouldFocusSearch: true });
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
+
+test.describe('desktop', () => {
+  test.use({ widthClass: 'desktop' });
+
+  test('the sidebar switches to another list', async ({ page }) => {
+    await createSmallList(page);
+    await createList(page, 'Family');
+
+    await page.getByRole('button', { name: 'Switch list: Family' }).click();
+    await page.getByRole('menuitem', { name: 'Work' }).click();
+
+    await expectRows(page, ALL_NAMES);
+  });
+
+  test('a group in the sidebar filters the table', async ({ page }) => {
+    await loadSampleList(page, 100);
+    const item = page.getByRole('navigation').getByRole('button', { name: 'Clients' });
+    await expect(item).toContainText(/\d/);
+    const memberCount = (await item.innerText()).replace(/\D/g, '');
+
+    await item.click();
+
+    await expect(page.getByText(`${memberCount} of 100 contacts`)).toBeVisible();
+  });
+
+  test('resizing the window keeps the scroll position and the open card', async ({
+    page,
+  }) => {
+    await loadSampleList(page, 300);
+    const names = await scrollRows(page, 150);
+    const cardHeading = page.getByRole('heading', { name: names[3] });
+    await getRowButton(page, names[3]).first().click();
+    await expect(cardHeading).toBeVisible();
+
+    await page.setViewportSize(VIEWPORTS.phone);
+    await expect(page.getByRole('table')).toBeHidden();
+    await expect(cardHeading).toBeVisible();
+    await page.setViewportSize(VIEWPORTS.desktop);
+
+    await expect(page.getByRole('table')).toBeVisible();
+    await expect(cardHeading).toBeVisible();
+    await expect.poll(() => getTopRowName(page)).toBe(names[0]);
+  });
+});
+
+test.describe('tablet', () => {
+  test.use({ widthClass: 'tablet' });
+
+  test('the drawer applies a saved search and closes', async ({ page }) => {
+    await loadSampleList(page, 100);
+
+    await page.getByRole('button', { name: 'Show sidebar' }).click();
+    await page.getByRole('button', { name: 'Not paid' }).click();
+
+    await expect(page.getByRole('button', { name: 'Saved: Not paid' })).toBeVisible();
+    await expect(page.getByRole('navigation')).toBeHidden();
+  });
+});
