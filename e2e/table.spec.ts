@@ -58,7 +58,9 @@ test('Acceptance 1: a new list shows an empty table that prompts to add a contac
 
   await expect(page.getByRole('heading', { name: 'Work' })).toBeVisible();
   await expect(page.getByText('No contacts yet')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Add a contact' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Add a contact' }),
+  ).toBeVisible();
 });
 
 test('Acceptance 5: with "Marked only", card paging reaches only the marked contacts', async ({
@@ -71,10 +73,14 @@ test('Acceptance 5: with "Marked only", card paging reaches only the marked cont
   await expectRows(page, ['Marcus Bell', 'Owen Davies']);
 
   await getRowButton(page, 'Marcus Bell').click();
-  await expect(page.getByRole('heading', { name: 'Marcus Bell' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Marcus Bell' }),
+  ).toBeVisible();
   await expect(page.getByRole('button', { name: 'Previous' })).toBeDisabled();
   await page.getByRole('button', { name: 'Next' }).click();
-  await expect(page.getByRole('heading', { name: 'Owen Davies' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Owen Davies' }),
+  ).toBeVisible();
   await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
 });
 
@@ -85,14 +91,26 @@ test('a header tap cycles through ascending, descending and off', async ({
   const header = getColumnHeader(page, 'Company');
 
   await header.tap();
-  await expectRows(page, ['Marcus Bell', 'Owen Davies', 'Priya Anand', 'Mei Chen']);
+  await expectRows(page, [
+    'Marcus Bell',
+    'Owen Davies',
+    'Priya Anand',
+    'Mei Chen',
+  ]);
   await header.tap();
-  await expectRows(page, ['Priya Anand', 'Owen Davies', 'Marcus Bell', 'Mei Chen']);
+  await expectRows(page, [
+    'Priya Anand',
+    'Owen Davies',
+    'Marcus Bell',
+    'Mei Chen',
+  ]);
   await header.tap();
   await expectRows(page, ALL_NAMES);
 });
 
-test('a row names the hidden field that matched the search', async ({ page }) => {
+test('a row names the hidden field that matched the search', async ({
+  page,
+}) => {
   await createSmallList(page);
   await page.getByRole('searchbox').fill('lisbon');
 
@@ -148,7 +166,10 @@ test('contacts that are added above the visible rows do not move them', async ({
   const listId = await loadSampleList(page, 300);
   const names = await scrollRows(page, 150);
 
-  await addContacts(page, listId, [{ familyName: 'Aaa' }, { familyName: 'Aab' }]);
+  await addContacts(page, listId, [
+    { familyName: 'Aaa' },
+    { familyName: 'Aab' },
+  ]);
 
   await expect(page.getByText('302 contacts').last()).toBeVisible();
   await expect
@@ -178,7 +199,9 @@ test('a new sort starts at the top', async ({ page }) => {
   await expect.poll(() => getTopRowName(page)).toBe('Zzz');
 });
 
-test('the scroll position is the same after a card is closed', async ({ page }) => {
+test('the scroll position is the same after a card is closed', async ({
+  page,
+}) => {
   await loadSampleList(page, 300);
   const names = await scrollRows(page, 150);
 
@@ -214,13 +237,17 @@ test.describe('desktop', () => {
 
   test('a group in the sidebar filters the table', async ({ page }) => {
     await loadSampleList(page, 100);
-    const item = page.getByRole('navigation').getByRole('button', { name: 'Clients' });
+    const item = page
+      .getByRole('navigation')
+      .getByRole('button', { name: 'Clients' });
     await expect(item).toContainText(/\d/);
     const memberCount = (await item.innerText()).replace(/\D/g, '');
 
     await item.click();
 
-    await expect(page.getByText(`${memberCount} of 100 contacts`)).toBeVisible();
+    await expect(
+      page.getByText(`${memberCount} of 100 contacts`),
+    ).toBeVisible();
   });
 
   test('resizing the window keeps the scroll position and the open card', async ({
@@ -252,7 +279,9 @@ test.describe('tablet', () => {
     await page.getByRole('button', { name: 'Show sidebar' }).click();
     await page.getByRole('button', { name: 'Not paid' }).click();
 
-    await expect(page.getByRole('button', { name: 'Saved: Not paid' })).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: 'Saved: Not paid' }),
+    ).toBeVisible();
     await expect(page.getByRole('navigation')).toBeHidden();
   });
 });

@@ -79,7 +79,11 @@ for (const { widthClass, input, drag, tap, secondLabel } of DEVICES) {
   test.describe(`${input} at ${widthClass} width`, () => {
     test.use({ widthClass });
 
-    async function dragEdge(page: Page, distance: number, options?: DragOptions) {
+    async function dragEdge(
+      page: Page,
+      distance: number,
+      options?: DragOptions,
+    ) {
       const start = await getCenter(page.getByTestId('resize-Name'));
       await drag(page, start, { ...start, x: start.x + distance }, options);
     }
@@ -90,7 +94,8 @@ for (const { widthClass, input, drag, tap, secondLabel } of DEVICES) {
       const width = await getColumnWidth(page, 'Name');
 
       await dragEdge(page, 60, {
-        beforeRelease: () => expect(page.getByText(`${width + 60} pt`)).toBeVisible(),
+        beforeRelease: () =>
+          expect(page.getByText(`${width + 60} pt`)).toBeVisible(),
       });
 
       await expect.poll(() => getColumnWidth(page, 'Name')).toBe(width + 60);
@@ -102,7 +107,9 @@ for (const { widthClass, input, drag, tap, secondLabel } of DEVICES) {
       await expect.poll(() => getColumnWidth(page, 'Name')).toBe(60);
     });
 
-    test('a double tap on an edge fits the column to its content', async ({ page }) => {
+    test('a double tap on an edge fits the column to its content', async ({
+      page,
+    }) => {
       await dragEdge(page, -200);
       await expect.poll(() => getColumnWidth(page, 'Name')).toBe(60);
       const edge = await getCenter(page.getByTestId('resize-Name'));
@@ -110,18 +117,27 @@ for (const { widthClass, input, drag, tap, secondLabel } of DEVICES) {
       // On a loaded machine, two taps can be too far apart in time to be a double tap.
       await expect(async () => {
         await Promise.all([tap(page, edge), tap(page, edge)]);
-        await expect.poll(() => getColumnWidth(page, 'Name'), { timeout: 3000 }).toBeGreaterThan(60);
+        await expect
+          .poll(() => getColumnWidth(page, 'Name'), { timeout: 3000 })
+          .toBeGreaterThan(60);
       }).toPass();
 
       const truncatedCount = await page
         .getByRole('rowheader')
         .locator('div')
-        .evaluateAll(elements => elements.filter(element => element.scrollWidth > element.clientWidth).length);
+        .evaluateAll(
+          elements =>
+            elements.filter(
+              element => element.scrollWidth > element.clientWidth,
+            ).length,
+        );
       expect(truncatedCount).toBe(0);
       expect(await getColumnWidth(page, 'Name')).toBeLessThan(300);
     });
 
-    test('dragging a header moves its column without sorting by it', async ({ page }) => {
+    test('dragging a header moves its column without sorting by it', async ({
+      page,
+    }) => {
       const start = await getCenter(getColumnHeader(page, secondLabel));
       const end = await getCenter(getColumnHeader(page, 'Name'));
 
@@ -130,7 +146,9 @@ for (const { widthClass, input, drag, tap, secondLabel } of DEVICES) {
       await expect
         .poll(async () => (await getColumnLabels(page)).slice(0, 2))
         .toEqual([secondLabel, 'Name']);
-      await expect(page.getByRole('button', { name: 'Name, sorted ascending' })).toBeVisible();
+      await expect(
+        page.getByRole('button', { name: 'Name, sorted ascending' }),
+      ).toBeVisible();
     });
 
     test('a header held at the edge scrolls the table, and drops at the end', async ({
@@ -142,13 +160,20 @@ for (const { widthClass, input, drag, tap, secondLabel } of DEVICES) {
         .getByTestId('table-columns')
         .evaluate(view => view.scrollWidth - view.clientWidth);
 
-      await drag(page, start, { ...start, x: viewport.x + viewport.width }, {
+      await drag(
+        page,
+        start,
+        { ...start, x: viewport.x + viewport.width },
+        {
           holdMs: LONG_PRESS_MS,
-          beforeRelease: () => expect.poll(() => getScrollOffset(page)).toBe(maxOffset),
+          beforeRelease: () =>
+            expect.poll(() => getScrollOffset(page)).toBe(maxOffset),
         },
       );
 
-      await expect.poll(async () => (await getColumnLabels(page)).pop()).toBe(secondLabel);
+      await expect
+        .poll(async () => (await getColumnLabels(page)).pop())
+        .toBe(secondLabel);
     });
 
     test('a tap on the rail jumps to the letter', async ({ page }) => {
@@ -157,19 +182,24 @@ for (const { widthClass, input, drag, tap, secondLabel } of DEVICES) {
       await expect.poll(() => getTopRowName(page)).toMatch(/(^| )M\S+$|^M/);
     });
 
-    test('a drag on the rail shows a bubble and follows the letters', async ({ page }) => {
+    test('a drag on the rail shows a bubble and follows the letters', async ({
+      page,
+    }) => {
       const start = await getLetterCenter(page, 'C');
       const end = await getLetterCenter(page, 'R');
 
       await drag(page, start, end, {
-        beforeRelease: () => expect(page.getByTestId('rail-bubble')).toHaveText('R'),
+        beforeRelease: () =>
+          expect(page.getByTestId('rail-bubble')).toHaveText('R'),
       });
 
       await expect.poll(() => getTopRowName(page)).toMatch(/ R\S+$|^R/);
       await expect(page.getByTestId('rail-bubble')).toBeHidden();
     });
 
-    test('the rail follows a descending sort by another field', async ({ page }) => {
+    test('the rail follows a descending sort by another field', async ({
+      page,
+    }) => {
       const header = getColumnHeader(page, 'Company');
       await header.click();
       await header.click();
@@ -181,7 +211,9 @@ for (const { widthClass, input, drag, tap, secondLabel } of DEVICES) {
       await expect
         .poll(() =>
           page.evaluate(
-            ({ x, y }) => document.elementFromPoint(x, y)?.closest('[role=row]')?.textContent,
+            ({ x, y }) =>
+              document.elementFromPoint(x, y)?.closest('[role=row]')
+                ?.textContent,
             { x: table!.x + 300, y: table!.y + 24 },
           ),
         )
@@ -202,30 +234,47 @@ test('a swipe across the rows scrolls the header with them, past the pinned colu
   await expect.poll(() => getScrollOffset(page)).toBeGreaterThan(100);
   await expect.poll(async () => (await getBox(pinnedCell)).x).toBe(pinnedX);
   await expect(async () =>
-    expect((await getBox(companyCell)).x).toBe((await getBox(getColumnHeader(page, 'Company'))).x),
+    expect((await getBox(companyCell)).x).toBe(
+      (
+        await getBox(getColumnHeader(page, 'Company'))
+      ).x,
+    ),
   ).toPass();
 });
 
-test('a first column wider than 60% of a phone scrolls with the rest', async ({ page }) => {
+test('a first column wider than 60% of a phone scrolls with the rest', async ({
+  page,
+}) => {
   const edge = await getCenter(page.getByTestId('resize-Name'));
   await dragTouch(page, edge, { ...edge, x: edge.x + 80 });
 
   await dragTouch(page, { x: 340, y: 500 }, { x: 140, y: 500 });
 
-  await expect.poll(async () => (await getBox(page.getByRole('rowheader').first())).x).toBeLessThan(0);
+  await expect
+    .poll(async () => (await getBox(page.getByRole('rowheader').first())).x)
+    .toBeLessThan(0);
 });
 
-test('a swipe across the header scrolls the table and moves no column', async ({ page }) => {
+test('a swipe across the header scrolls the table and moves no column', async ({
+  page,
+}) => {
   const labels = await getColumnLabels(page);
   const start = await getCenter(getColumnHeader(page, 'Tier'));
 
-  await dragTouch(page, start, { ...start, x: start.x - 200 }, { stepCount: 6 });
+  await dragTouch(
+    page,
+    start,
+    { ...start, x: start.x - 200 },
+    { stepCount: 6 },
+  );
 
   await expect.poll(() => getScrollOffset(page)).toBeGreaterThan(100);
   expect(await getColumnLabels(page)).toEqual(labels);
 });
 
-test('dragging a handle in the column chooser moves the column', async ({ page }) => {
+test('dragging a handle in the column chooser moves the column', async ({
+  page,
+}) => {
   await page.getByRole('button', { name: 'Columns' }).click();
   const handle = page.getByRole('button', { name: 'Reorder Company' });
   await handle.hover();

@@ -34,7 +34,9 @@ describeEachWidth(widthClass => {
     await expect(page.getByText('2 marked')).toBeVisible();
     await captureScreen(page, 'table-marked');
 
-    await page.getByTestId('table-columns').evaluate(view => view.scrollTo({ left: 1150 }));
+    await page
+      .getByTestId('table-columns')
+      .evaluate(view => view.scrollTo({ left: 1150 }));
     await captureScreen(page, 'table-scrolled');
   });
 
@@ -68,13 +70,31 @@ describeEachWidth(widthClass => {
 
   test('gestures', async ({ page }) => {
     await openSampleList(page);
-    await dragTouchBy(page.getByTestId('resize-Name'), { x: 16 }, { beforeRelease: () => captureScreen(page, 'table-resize') });
-    await dragTouchBy(getColumnHeader(page, 'Tier'), { x: -130 }, { holdMs: 600, beforeRelease: () => captureScreen(page, 'table-reorder') });
-    await dragTouchBy(page.getByRole('slider'), { y: -40 }, { beforeRelease: () => captureScreen(page, 'table-rail') });
+    await dragTouchBy(
+      page.getByTestId('resize-Name'),
+      { x: 16 },
+      { beforeRelease: () => captureScreen(page, 'table-resize') },
+    );
+    await dragTouchBy(
+      getColumnHeader(page, 'Tier'),
+      { x: -130 },
+      {
+        holdMs: 600,
+        beforeRelease: () => captureScreen(page, 'table-reorder'),
+      },
+    );
+    await dragTouchBy(
+      page.getByRole('slider'),
+      { y: -40 },
+      { beforeRelease: () => captureScreen(page, 'table-rail') },
+    );
   });
 
   test('empty, long content and deleted', async ({ page }) => {
-    const listId = await createList(page, 'Everyone we have ever met at the Lower Saxony rowing regatta');
+    const listId = await createList(
+      page,
+      'Everyone we have ever met at the Lower Saxony rowing regatta',
+    );
     await expect(page.getByText('No contacts yet')).toBeVisible();
     await captureScreen(page, 'table-empty');
 
@@ -91,7 +111,10 @@ describeEachWidth(widthClass => {
     await captureScreen(page, 'table-long');
 
     await page.evaluate(
-      id => window.kithbookDev.services.records.write([{ type: 'contact_list', id, patch: { deletedAt: Date.now() } }]),
+      id =>
+        window.kithbookDev.services.records.write([
+          { type: 'contact_list', id, patch: { deletedAt: Date.now() } },
+        ]),
       listId,
     );
     await expect(page.getByText('This list was deleted')).toBeVisible();
@@ -100,17 +123,21 @@ describeEachWidth(widthClass => {
 
   test('loading and error', async ({ page }) => {
     await page.evaluate(() => {
-      window.kithbookDev.services.views.getCurrentView = () => Promise.reject(new Error('disk I/O error'));
+      window.kithbookDev.services.views.getCurrentView = () =>
+        Promise.reject(new Error('disk I/O error'));
     });
     await loadSampleList(page, 10);
     await expect(page.getByText('Couldn’t load the contacts')).toBeVisible();
     await captureScreen(page, 'table-error');
 
     await page.evaluate(() => {
-      window.kithbookDev.services.views.getCurrentView = () => new Promise(() => undefined);
+      window.kithbookDev.services.views.getCurrentView = () =>
+        new Promise(() => undefined);
     });
     await createList(page, 'Family');
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await expect(
+      page.getByRole('progressbar', { name: 'Loading' }),
+    ).toBeVisible();
     await captureScreen(page, 'table-loading');
   });
 });

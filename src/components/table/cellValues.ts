@@ -82,7 +82,9 @@ export function getCellValues(
     return [];
   }
   if (typeof value === 'number') {
-    const fractionDigits = format.fractionalKeys.includes(field.key) ? PADDED_FRACTION_DIGITS : 0;
+    const fractionDigits = format.fractionalKeys.includes(field.key)
+      ? PADDED_FRACTION_DIGITS
+      : 0;
     return [formatNumber(value, format.locale, fractionDigits)];
   }
   return Array.isArray(value)
@@ -91,7 +93,10 @@ export function getCellValues(
 }
 
 /** Returns `keys` and the keys under which `contacts` hold a fraction, or `keys` itself when there is no new one. */
-export function addFractionalKeys(keys: string[], contacts: Contact[]): string[] {
+export function addFractionalKeys(
+  keys: string[],
+  contacts: Contact[],
+): string[] {
   const keySet = new Set(keys);
   for (const contact of contacts) {
     for (const [key, value] of Object.entries(contact.custom)) {

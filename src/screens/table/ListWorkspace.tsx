@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { updatePreferences } from '../../store/preferencesSlice';
 import { createThemedStyles } from '../../theme';
 import { useBulkActions } from '../bulk/useBulkActions';
+import { ContactCard } from '../card/ContactCard';
 import { ActionMenu } from './ActionMenu';
 import { ColumnChooser } from './ColumnChooser';
 import { EmptyTable } from './EmptyTable';
@@ -36,7 +37,7 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
   const layoutQuery = useColumnLayout(listId, schema?.fields);
   const rowsQuery = useTableRows(listId);
   const { data: counts } = useListCounts(listId);
-  const { paneContactId, openContact } = useOpenContact(props);
+  const { paneContactId, openContact, closeContact } = useOpenContact(props);
   const bulkActions = useBulkActions(listId);
   const layout = layoutQuery.data;
   const rows = rowsQuery.data;
@@ -137,14 +138,31 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
           </BottomBar>
         )}
       </View>
+      {paneContactId !== undefined && (
+        <View style={styles.cardPane}>
+          <ContactCard
+            variant="pane"
+            listId={listId}
+            contactId={paneContactId}
+            onChangeContact={openContact}
+            onClose={closeContact}
+          />
+        </View>
+      )}
       {bulkActions.overlays}
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   panes: { flexDirection: 'row' },
   main: { flex: 1, minWidth: 0 },
   syncStatus: { flex: 1, flexDirection: 'row', marginLeft: -spacing.sm },
+  cardPane: {
+    width: '46%',
+    maxWidth: 380,
+    borderLeftWidth: sizes.hairline,
+    borderLeftColor: colors.border,
+  },
   toolbarButton: { marginLeft: spacing.sm },
 }));
