@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useWidthClass } from '../../hooks/useWidthClass';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RouteParams, ScreenProps } from '../../navigation/routes';
 
-/** Shows the route's `contactId` in the side pane of a wide window, and on the card's own screen on a phone. */
+/** Shows the route's `contactId` in the side pane of a wide window, and on the card's own screen on a phone. A resize moves it between the two. */
 export function useOpenContact({ navigation, route }: ScreenProps<'Table'>) {
   const { listId, contactId } = route.params;
   const isPhone = useWidthClass() === 'phone';
@@ -15,6 +15,18 @@ export function useOpenContact({ navigation, route }: ScreenProps<'Table'>) {
       navigation.navigate('ContactCard', { listId, contactId });
     }
   }, [navigation, isPhone, isFocused, listId, contactId]);
+
+  const coveringContactId = useNavigationState(({ routes }) => {
+    const [previousRoute, topRoute] = routes.slice(-2);
+    return previousRoute.key === route.key && topRoute?.name === 'ContactCard'
+      ? (topRoute.params as RouteParams['ContactCard']).contactId
+      : undefined;
+  });
+  useEffect(() => {
+    if (!isPhone && coveringContactId !== undefined) {
+      navigation.popTo('Table', { listId, contactId: coveringContactId });
+    }
+  }, [navigation, isPhone, listId, coveringContactId]);
 
   return {
     paneContactId: isPhone ? undefined : contactId,
