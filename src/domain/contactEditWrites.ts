@@ -12,7 +12,7 @@ import {
 } from './contactEdit';
 import type { CustomValues } from './customField';
 import { findPreferredMethod, METHOD_KINDS } from './method';
-import type { RecordWrite } from './record';
+import type { RecordKey, RecordWrite } from './record';
 import { createMembershipWrite, createMethodWrite } from './recordWrites';
 
 const CONTACT_KEYS = [...NAME_KEYS, 'photoRef', 'notesRich'] as const;
@@ -124,5 +124,44 @@ export function createEditWrites(
     ...difference(before.groupIds, after.groupIds).map(groupId =>
       createMembershipWrite(groupId, current.id, false),
     ),
+  ];
+}
+
+/** Returns whether both sides changed one of `keys`, to different values. */
+function hasClash<Values>(
+  before: Values,
+  after: Partial<Values>,
+  current: Values,
+  keys: readonly (keyof Values)[],
+): boolean {
+  return keys.some(
+    key =>
+      !isEqual(before[key], after[key]) &&
+      !isEqual(before[key], current[key]) &&
+      !isEqual(after[key], current[key]),
+  );
+}
+
+/** Returns the records in which `createEditWrites` replaces a value that changed after the editor opened. */
+export function findOverwrittenRecords(
+  original: Contact,
+  draft: ContactDraft,
+  current: Contact,
+): RecordKey[] {
+  const before = normalizeDraft(createDraft(original));
+  const after = normalizeDraft(draft);
+  const stored = normalizeDraft(createDraft(current));
+  const fieldIds = Object.keys(stored.custom);
+  const isContactOverwritten =
+    hasClash(before, after, stored, CONTACT_KEYS) ||
+    hasClash(before.custom, after.custom, stored.custom, fieldIds);
+  const overwrittenMethods = stored.methods.filter(method => {
+    const previous = before.methods.find(({ id }) => id === method.id);
+    const edited = after.methods.find(({ id }) => id === method.id) ?? {};
+    return previous && hasClash(previous, edited, method, METHOD_TEXT_KEYS);
+  });
+  return [
+    ...(isContactOverwritten ? [{ type: 'contact', id: current.id }] : []),
+    ...overwrittenMethods.map(({ id }) => ({ type: 'contact_method', id })),
   ];
 }

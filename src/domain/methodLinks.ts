@@ -3,7 +3,8 @@
 
 const KEYPAD_DIGITS_BY_LETTER_INDEX = '22233344455566677778889999';
 const VANITY_NUMBER = /^[+\d][\d\s().-]*[\d-][A-Z][A-Z\d-]{3,}$/;
-const DIALED_NUMBER = /[+*#]*\(?\d[\d\s().*#\u2010-\u2015/-]*/;
+/** A slash follows a German area code, but separates two numbers when it has a space before it. */
+const DIALED_NUMBER = /[+*#]*\(?\d(?:[\d\s().*#\u2010-\u2015-]|\b\/)*/;
 const EXTENSION = /^\W*(?:[,;]|x|ext(?:ension)?)\W*(\d[\d,;#]*)/i;
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;

@@ -1,4 +1,5 @@
 // Unsaved edits, kept on this device so that they survive the end of the process.
+// The purge of unused photos finds a draft's `photoRef` in `key_values`.
 import type { SqlExecutor } from '../database/Database';
 import {
   getStoredValue,
@@ -38,9 +39,4 @@ export function removeStoredEdit(
   edit: ContactEdit,
 ): Promise<void> {
   return removeStoredValue(sql, getDraftKey(edit.listId, edit.original?.id));
-}
-
-/** Returns the photos that drafts refer to, which a purge must keep. */
-export async function getDraftPhotoRefs(sql: SqlExecutor): Promise<string[]> {
-  return (await getStoredEdits(sql)).flatMap(edit => edit.draft.photoRef ?? []);
 }

@@ -1,11 +1,15 @@
 import type { SqlExecutor } from '../../database/Database';
+import type { RecordTransaction } from '../../database/RecordTransaction';
 import { getPayload } from '../../database/recordQueries';
 import {
   ContactEdit,
   hasChanges,
   normalizeDraft,
 } from '../../domain/contactEdit';
-import { createEditWrites } from '../../domain/contactEditWrites';
+import {
+  createEditWrites,
+  findOverwrittenRecords,
+} from '../../domain/contactEditWrites';
 import {
   ContactErrors,
   validateContactEdit,
@@ -13,7 +17,7 @@ import {
 import type { CustomField } from '../../domain/customField';
 import { UserError } from '../../domain/errors';
 import type { Locale } from '../../domain/locale';
-import type { RecordWrite } from '../../domain/record';
+import type { RecordKey, RecordWrite } from '../../domain/record';
 import {
   createContactWrites,
   createMethodWrite,
@@ -22,6 +26,7 @@ import { extractPlainText } from '../../formats/notes/plainText';
 import { getContact } from '../../repositories/ContactRepository';
 import { removeStoredEdit } from '../../repositories/DraftRepository';
 import { getCustomFields } from '../../repositories/ListRepository';
+import { getLiveEnvelopes } from '../../repositories/sync/EnvelopeRepository';
 import type { Services } from '../../services/Services';
 import { requireListCapacity } from './AddContactsUseCase';
 
@@ -73,6 +78,22 @@ function createFullWrites(
   ];
 }
 
+/** Keeps the stored versions of `keys` as conflicts. The server sees no conflict, because the save descends from them. */
+async function keepAsConflicts(
+  services: Services,
+  transaction: RecordTransaction,
+  keys: RecordKey[],
+): Promise<void> {
+  const envelopes = await getLiveEnvelopes(transaction, keys);
+  await transaction.write(
+    envelopes.map(({ type, id, ...version }) => ({
+      type: 'conflict',
+      id: services.createId(),
+      payload: { recordType: type, recordId: id, ...version },
+    })),
+  );
+}
+
 /**
  * Validates `edit`, applies it to the stored contact, removes its stored draft and returns the contact's id.
  * An edit brings back a contact that was deleted or purged meanwhile. Build one with `createContactEdit`.
@@ -98,6 +119,8 @@ export async function saveContact(
     }
     if (original) {
       const stored = current ?? original;
+      const keys = findOverwrittenRecords(original, draft, stored);
+      await keepAsConflicts(services, transaction, keys);
       await transaction.write(createEditWrites(original, draft, stored));
     }
   });
