@@ -62,12 +62,18 @@ function convertMethods(contact: NativeContact): MethodContent[] {
   ].filter(method => !isMethodBlank(method));
 }
 
-/** Android substitutes the display name for a missing given name, which would repeat the other parts. */
-function getGivenName(contact: NativeContact): string {
-  const { givenName, displayName, familyName, company } = contact;
-  const isSubstitute =
-    givenName === displayName && (familyName || company === displayName);
-  return isSubstitute ? '' : givenName ?? '';
+function getNameParts(contact: NativeContact) {
+  const { givenName, familyName, displayName, company } = contact;
+  // Android substitutes the display name for a missing given name, and its older picker returns nothing else.
+  if (givenName && givenName !== displayName) {
+    return { givenName, familyName: familyName ?? '' };
+  }
+  if (familyName || !displayName || displayName === company) {
+    return { givenName: '', familyName: familyName ?? '' };
+  }
+  const [, firstWords, lastWord] =
+    (givenName ? null : /^(.+) (\S+)$/.exec(displayName)) ?? [];
+  return { givenName: firstWords ?? displayName, familyName: lastWord ?? '' };
 }
 
 export function convertNativeContact(contact: NativeContact): DeviceContact {
@@ -75,9 +81,8 @@ export function convertNativeContact(contact: NativeContact): DeviceContact {
   return {
     id: contact.recordID,
     namePrefix: contact.prefix ?? '',
-    givenName: getGivenName(contact),
+    ...getNameParts(contact),
     middleName: contact.middleName ?? '',
-    familyName: contact.familyName ?? '',
     nameSuffix: contact.suffix ?? '',
     company: contact.company ?? '',
     department: contact.department ?? '',
