@@ -1,4 +1,3 @@
-import debounce from 'lodash/debounce';
 import type { Unsubscribe } from '../../platform/Network';
 import { getShortcutContacts } from '../../repositories/ShortcutRepository';
 import type { Services } from '../../services/Services';
@@ -16,12 +15,22 @@ export function startPublishingShortcutContacts({
   database,
   records,
 }: Services): Unsubscribe {
-  const schedulePublishing = debounce(() => {
+  /** Defined while there is a change to publish. */
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function publishContacts() {
+    clearTimeout(timer);
+    timer = undefined;
     getShortcutContacts(database, MAX_PUBLISHED_CONTACTS)
       .then(contacts => adapters.shortcuts.publishContacts(contacts))
       // The previous contacts stay published, and the next change or start tries again.
       .catch(() => undefined);
-  }, IDLE_DELAY_MS);
+  }
+
+  function schedulePublishing() {
+    clearTimeout(timer);
+    timer = setTimeout(publishContacts, IDLE_DELAY_MS);
+  }
 
   schedulePublishing();
   const unsubscribeFromCommits = records.subscribe(({ changedTypes }) => {
@@ -31,14 +40,14 @@ export function startPublishingShortcutContacts({
   });
   const unsubscribeFromLifecycle = adapters.lifecycle.subscribe(
     isForeground => {
-      if (!isForeground) {
-        schedulePublishing.flush();
+      if (!isForeground && timer !== undefined) {
+        publishContacts();
       }
     },
   );
 
   return () => {
-    schedulePublishing.cancel();
+    clearTimeout(timer);
     unsubscribeFromCommits();
     unsubscribeFromLifecycle();
   };
