@@ -8,11 +8,12 @@ const EXECUTABLE_NAMES = [
   'google-chrome-stable',
 ];
 
-/** Keeps the browser from contacting any host other than this machine. */
+/** Keeps the browser from contacting any host other than this machine, and from emulating a GPU. */
 export const CHROMIUM_ARGUMENTS = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
+  '--disable-gpu',
   '--no-pings',
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
 ];

@@ -58,12 +58,18 @@ async function findSeriousViolations(page: Page, isContrastOnly: boolean) {
 
 /**
  * Writes the current state as `dev/screenshots/<name>.<width class>.<light|dark>.png`, where `name` is
- * `<screen>-<state>`. A serious axe-core violation fails the test without stopping it.
+ * `<screen>-<state>`. It waits for skeletons to go, unless the state is `loading`.
+ * A serious axe-core violation fails the test without stopping it.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const widthClass = WIDTH_CLASSES.find(
     candidate => VIEWPORTS[candidate].width === page.viewportSize()?.width,
   );
+  if (!name.endsWith('-loading')) {
+    await expect(
+      page.getByRole('progressbar', { name: 'Loading', exact: true }),
+    ).toHaveCount(0);
+  }
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['light', 'dark'] as const) {
     const fileName = `${name}.${widthClass}.${colorScheme}.png`;

@@ -2,6 +2,7 @@ import type { CustomValue, FieldType } from './customField';
 import { createValueConverter } from './fieldConversion';
 import type { ChoiceDraft } from './fieldDraft';
 import { createLocale } from './locale';
+import { createValueConventions } from './parseCustomValue';
 
 const CHOICES: ChoiceDraft[] = [
   { name: 'Gold', previousName: 'Gold' },
@@ -26,7 +27,7 @@ function convertValue(
   return createValueConverter(
     field,
     { name: 'Field', type: targetType, choices },
-    createLocale(languageTag),
+    createValueConventions(createLocale(languageTag), Date.UTC(2027, 0, 11)),
   )(value);
 }
 
@@ -34,6 +35,8 @@ it.each<[FieldType, FieldType, CustomValue, CustomValue]>([
   ['text', 'number', '1,250.5', 1250.5],
   ['number', 'text', 1250.5, '1250.5'],
   ['text', 'date', '2027-01-28', '2027-01-28'],
+  ['text', 'date', '1/28/2027', '2027-01-28'],
+  ['text', 'number', '$40', 40],
   ['date', 'text', '2027-01-28', '2027-01-28'],
   ['date', 'datetime', '2027-01-28', new Date(2027, 0, 28).toISOString()],
   [

@@ -5,14 +5,10 @@ import {
   FieldType,
   formatCustomValue,
 } from './customField';
-import {
-  formatLocalIsoDate,
-  formatLocalIsoDateTime,
-  getStartOfLocalDate,
-  isIsoDate,
-} from './dates';
+import { formatLocalIsoDate, formatLocalIsoDateTime } from './dates';
 import { FieldDraft, hasChoices, normalizeFieldDraft } from './fieldDraft';
-import { Locale, parseNumber } from './locale';
+import type { Locale } from './locale';
+import { parseCustomValue, ValueConventions } from './parseCustomValue';
 import { foldText } from './text';
 import type { Condition } from './view';
 
@@ -82,7 +78,7 @@ function convertScalar(
   sourceType: FieldType,
   targetType: FieldType,
   value: CustomValue,
-  locale: Locale,
+  conventions: ValueConventions,
 ): CustomValue | null {
   if (sourceType === targetType) {
     return value;
@@ -93,36 +89,34 @@ function convertScalar(
   if (sourceType === 'bool' && targetType === 'number') {
     return Number(value);
   }
-  const text = formatValueAsText(sourceType, value, locale);
-  switch (targetType) {
-    case 'text':
-      return text.replace(/\s*\n\s*/g, ' ');
-    case 'number':
-      return parseNumber(text, locale);
-    case 'date':
-      return isIsoDate(text) ? text : null;
-    case 'datetime':
-      return isIsoDate(text) ? getStartOfLocalDate(text).toISOString() : null;
-    case 'bool':
-      return ['yes', 'no'].includes(foldText(text))
-        ? foldText(text) === 'yes'
-        : null;
-    default:
-      return text;
-  }
+  const text = formatValueAsText(sourceType, value, conventions);
+  return parseCustomValue(
+    { type: targetType, choices: [] },
+    (targetType === 'multiline' ? text : text.replace(/\s*\n\s*/g, ' ')).trim(),
+    conventions,
+  );
 }
 
 /** Returns the function that converts a value of `field` to the definition in `draft`. */
 export function createValueConverter(
   field: CustomField,
   draft: FieldDraft,
-  locale: Locale,
+  conventions: ValueConventions,
 ): (value: CustomValue) => ConvertedValue {
   if (hasChoices(draft.type)) {
-    return createChoiceConverter(field, normalizeFieldDraft(draft), locale);
+    return createChoiceConverter(
+      field,
+      normalizeFieldDraft(draft),
+      conventions,
+    );
   }
   return value => {
-    const convertedValue = convertScalar(field.type, draft.type, value, locale);
+    const convertedValue = convertScalar(
+      field.type,
+      draft.type,
+      value,
+      conventions,
+    );
     return { value: convertedValue, isLossy: convertedValue === null };
   };
 }

@@ -21,12 +21,13 @@ import type { ValueLoss } from '../../usecases/fields/ValueLoss';
 function describeLoss(
   { contactCount, deletedContactCount }: ValueLoss,
   locale: Locale,
+  noun: string,
 ): string {
   const deletedText =
     deletedContactCount > 0
       ? ` (${formatNumber(deletedContactCount, locale)} in Recently deleted)`
       : '';
-  return formatCount(contactCount, locale, 'value') + deletedText;
+  return formatCount(contactCount, locale, noun) + deletedText;
 }
 
 /** Saves and deletes a custom field, after a warning when values would be lost. Each resolves to whether it was done. */
@@ -41,15 +42,19 @@ export function useFieldActions(listId: string, task: Task) {
     field: CustomField,
     draft: FieldDraft,
   ): Promise<boolean> {
-    const loss = await getUpdateLoss(database, field, draft, adapters.locale);
-    const lossText = describeLoss(loss, adapters.locale);
+    const loss = await getUpdateLoss(services, field, draft);
+    const lossText = describeLoss(
+      loss,
+      adapters.locale,
+      field.type === draft.type ? 'contact' : 'value',
+    );
     return (
       loss.contactCount === 0 ||
       confirm({
         title: `Change “${field.name}”?`,
         message:
           field.type === draft.type
-            ? `Removing those choices clears them from ${lossText}.`
+            ? `${lossText} will lose a choice that you removed.`
             : `${lossText} can’t be converted and will be cleared.`,
         confirmLabel: 'Change field',
         isDestructive: true,
@@ -64,7 +69,7 @@ export function useFieldActions(listId: string, task: Task) {
       message:
         loss.contactCount === 0
           ? 'No contact has a value in this field.'
-          : `${describeLoss(loss, adapters.locale)} will be lost.`,
+          : `${describeLoss(loss, adapters.locale, 'value')} will be lost.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -92,6 +92,12 @@ export function DeletedListSection({ lists, actions }: ListSectionProps) {
                   icon: 'restore',
                   onPress: () => actions.restore(list),
                 },
+                {
+                  label: 'Delete permanently',
+                  icon: 'delete-forever-outline',
+                  isDestructive: true,
+                  onPress: () => actions.deletePermanently(list),
+                },
               ]}
             />
           }

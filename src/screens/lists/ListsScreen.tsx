@@ -1,5 +1,6 @@
 import { DraftBanners } from '../../components/contacts/DraftBanners';
 import { QueryContent } from '../../components/QueryContent';
+import { SyncStatusBanner } from '../../components/sync/SyncStatusBanner';
 import { TaskDialog } from '../../components/TaskDialog';
 import { Button, EmptyState, IconButton, Screen } from '../../components/ui';
 import { useLists } from '../../hooks/useLists';
@@ -8,6 +9,8 @@ import { useWidthClass } from '../../hooks/useWidthClass';
 import type { ScreenProps } from '../../navigation/routes';
 import { ActiveListSection, DeletedListSection } from './ListSections';
 import { useListActions } from './useListActions';
+
+const COLUMN_WIDTH = 680;
 
 export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
   const query = useLists();
@@ -41,9 +44,11 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
             label="Settings"
             onPress={() => navigation.navigate('Settings')}
           />
+          {!isPhone && newListButton}{' '}
         </>
       }
-      footer={newListButton}
+      footer={isPhone && newListButton}
+      maxWidth={COLUMN_WIDTH}
     >
       <DraftBanners lists={activeLists} />
       <QueryContent query={query}>
@@ -59,6 +64,7 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
                 action={{ label: 'Import contacts', onPress: openImport }}
               />
             )}
+            <SyncStatusBanner />
             <DeletedListSection lists={lists} actions={actions} />
           </>
         )}

@@ -14,6 +14,7 @@ import {
   renameList,
   restoreList,
 } from '../../usecases/lists/EditListUseCases';
+import { deleteListPermanently } from '../../usecases/purge/DeletePermanentlyUseCase';
 
 const NAME_PROMPT = { label: 'List name', validate: validateName };
 
@@ -23,7 +24,7 @@ export function useListActions(lists: ListSummary[], duplication: Task) {
   const locale = useLocale();
   const navigation = useNavigation();
   const { confirm, promptText } = useDialogs();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
   const runAction = useAction();
 
   return {
@@ -94,6 +95,24 @@ export function useListActions(lists: ListSummary[], duplication: Task) {
         runAction(
           () => deleteList(services, list.id),
           `Deleted “${list.name}”`,
+        );
+      }
+    },
+
+    async deletePermanently(list: ListSummary) {
+      const isConfirmed = await confirm({
+        title: `Delete “${list.name}” permanently?`,
+        message: `The list and its ${formatCount(
+          list.contactCount,
+          locale,
+          'contact',
+        )} will be erased. This can’t be undone.`,
+        confirmLabel: 'Delete permanently',
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await deleteListPermanently(services, list.id).catch(error =>
+          showError(error),
         );
       }
     },

@@ -16,6 +16,10 @@ import {
 import type { FieldDraft } from '../../domain/fieldDraft';
 import { LIMITS } from '../../domain/limits';
 import type { Locale } from '../../domain/locale';
+import {
+  createValueConventions,
+  ValueConventions,
+} from '../../domain/parseCustomValue';
 import type { TaskControl } from '../../domain/progress';
 import type { RecordChange } from '../../domain/record';
 import { foldText } from '../../domain/text';
@@ -33,6 +37,10 @@ interface FieldValue {
   contactId: string;
   isDeleted: boolean;
   value: CustomValue;
+}
+
+function getConventions({ adapters }: Services): ValueConventions {
+  return createValueConventions(adapters.locale, adapters.clock.now());
 }
 
 async function getFieldValues(
@@ -65,14 +73,17 @@ export async function suggestChoices(
 
 /** Returns how many contacts lose all or part of their value when `field` becomes `draft`. */
 export async function getUpdateLoss(
-  sql: SqlExecutor,
+  services: Services,
   field: CustomField,
   draft: FieldDraft,
-  locale: Locale,
 ): Promise<ValueLoss> {
-  const convertValue = createValueConverter(field, draft, locale);
+  const convertValue = createValueConverter(
+    field,
+    draft,
+    getConventions(services),
+  );
   return countAffectedContacts(
-    (await getFieldValues(sql, field)).filter(
+    (await getFieldValues(services.database, field)).filter(
       ({ value }) => convertValue(value).isLossy,
     ),
   );
@@ -100,7 +111,7 @@ export function updateField(
     const convertValue = createValueConverter(
       field,
       draft,
-      services.adapters.locale,
+      getConventions(services),
     );
     const changedValues = new Map<string, CustomValue | null>();
     for (const { contactId, value } of await getFieldValues(

@@ -137,10 +137,10 @@ describe('removing a choice', () => {
 
   it('counts the values that it clears, those of deleted contacts too', async () => {
     await deleteContacts(list.services, [contactIds[0]]);
-    const { database, adapters } = list.services;
-    expect(await getUpdateLoss(database, tier, draft, adapters.locale)).toEqual(
-      { contactCount: 2, deletedContactCount: 1 },
-    );
+    expect(await getUpdateLoss(list.services, tier, draft)).toEqual({
+      contactCount: 2,
+      deletedContactCount: 1,
+    });
   });
 
   it('clears its values', async () => {
@@ -151,15 +151,13 @@ describe('removing a choice', () => {
 
 describe('changing the type', () => {
   it('counts only the values that cannot be converted', async () => {
-    const { database, adapters } = list.services;
     await updateField(list.services, tier, createDraft({ A: '12', B: 'B' }));
     const [field] = (await list.getSchema()).customFields;
-    const loss = await getUpdateLoss(
-      database,
-      field,
-      { name: 'Tier', type: 'number', choices: [] },
-      adapters.locale,
-    );
+    const loss = await getUpdateLoss(list.services, field, {
+      name: 'Tier',
+      type: 'number',
+      choices: [],
+    });
     expect(loss.contactCount).toBe(1);
   });
 

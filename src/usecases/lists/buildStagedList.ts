@@ -1,5 +1,6 @@
 import type { ListPayload } from '../../domain/list';
 import type { Services } from '../../services/Services';
+import { deleteListPermanently } from '../purge/DeletePermanentlyUseCase';
 
 /**
  * Creates a list that `writeContent` fills in many transactions, and that appears only when it is complete.
@@ -20,9 +21,7 @@ export async function buildStagedList(
     await services.records.write([{ ...key, patch: { deletedAt: null } }]);
   } catch (error) {
     // On a full disk this write fails too, which leaves the list to the purge.
-    await services.records
-      .write([{ ...key, payload: null }])
-      .catch(() => undefined);
+    await deleteListPermanently(services, listId).catch(() => undefined);
     throw error;
   }
 }
