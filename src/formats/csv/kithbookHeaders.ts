@@ -3,6 +3,7 @@ import upperFirst from 'lodash/upperFirst';
 import { FIELD_TYPES, FieldType } from '../../domain/customField';
 import type { MethodKind } from '../../domain/method';
 import { formatList, parseList } from '../../domain/listText';
+import { METHOD_KIND_NAMES } from '../../domain/methodLabels';
 import type { FieldDefinition } from '../records/ImportRecord';
 import type { MethodPart } from './ColumnMapping';
 import { getHeaderAlias, recognizeHeader } from './recognizeHeader';
@@ -20,12 +21,7 @@ export const CONTACT_HEADERS = {
   richNotes: 'Notes (formatted)',
 } as const;
 
-const METHOD_NAMES: Record<MethodKind, string> = {
-  phone: 'Phone',
-  email: 'E-mail',
-  url: 'Website',
-  address: 'Address',
-};
+
 
 const FIELD_TYPE_NAMES: Record<FieldType, string> = {
   text: 'text',
@@ -47,7 +43,7 @@ export function formatMethodHeader(
   number: number,
   part: MethodPart,
 ): string {
-  const name = `${METHOD_NAMES[kind]} ${number}`;
+  const name = `${METHOD_KIND_NAMES[kind]} ${number}`;
   return part === 'value' ? name : `${name} ${upperFirst(part)}`;
 }
 

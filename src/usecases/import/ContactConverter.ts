@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import type { ContactContent } from '../../domain/contact';
 import type { CustomValue, CustomValues } from '../../domain/customField';
+import { hasChoices } from '../../domain/fieldDraft';
 import { parseList } from '../../domain/listText';
 import type { MethodContent } from '../../domain/method';
 import {
@@ -98,12 +99,12 @@ export class ContactConverter {
     custom: CustomValues,
   ): void {
     const { field, text } = importedValue;
-    const hasChoices = field.type === 'single' || field.type === 'multi';
-    const value = hasChoices
+
+    const value = hasChoices(field.type)
       ? this.parseChoices(importedValue)
       : this.parseValue(importedValue);
     if (value === null) {
-      const problem = hasChoices ? 'unknownChoice' : 'invalidValue';
+      const problem = hasChoices(field.type) ? 'unknownChoice' : 'invalidValue';
       contact.rejectedValues.push({ label: field.name, text, problem });
       return;
     }

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import upperFirst from 'lodash/upperFirst';
 import { createMethodContent } from '../../domain/method';
 import type { TaskControl } from '../../domain/progress';
 import {
@@ -11,6 +12,7 @@ import {
   ImportedContact,
 } from '../../formats/records/ImportRecord';
 import { normalizeLineEndings } from '../../formats/text/LineBuffer';
+import { unwrapAppleLabel } from '../../formats/vcard/methodLabels';
 import type { DeviceContact } from '../../platform/DeviceContacts';
 import type { Services } from '../../services/Services';
 import type { ImportSummary } from './ImportSummary';
@@ -39,6 +41,7 @@ function readDeviceContact(
       contact,
       createMethodContent(method.kind, {
         ...method,
+        label: upperFirst(unwrapAppleLabel(method.label)),
         value: method.value.trim(),
       }),
     );

@@ -27,7 +27,8 @@ import type { FileSystem } from '../../platform/FileSystem';
 import { readFileBytes } from '../../services/readFileChunks';
 import { parseFile, TEXT_CHUNK_BYTES } from './parseFile';
 
-export const SAMPLE_RECORD_COUNT = 5;
+const SAMPLE_RECORD_COUNT = 5;
+const MAX_COLUMN_COUNT = 1000;
 
 interface TextFile {
   file: PickedFile;
@@ -71,6 +72,7 @@ const REFUSALS = {
   oversized: `This file is too large: the limit is ${
     LIMITS.importFileBytes / 1024 / 1024
   } MB. Export your contacts in smaller parts.`,
+  tooWide: `This file has more than ${MAX_COLUMN_COUNT} columns. Remove the ones that you don’t need.`,
   noRecords: 'This file has a header row but no contacts below it.',
 };
 
@@ -139,6 +141,9 @@ async function previewCsv(
       for (const { cells } of records) {
         recordCount += 1;
         collectSamples(columns, cells);
+        if (columns.length > MAX_COLUMN_COUNT) {
+          throw new UserError(REFUSALS.tooWide);
+        }
         if (sampleRows.length < SAMPLE_RECORD_COUNT) {
           sampleRows.push(cells);
         }

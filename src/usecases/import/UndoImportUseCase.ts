@@ -15,7 +15,7 @@ import {
   hasAnyContact,
 } from '../../repositories/ImportRepository';
 import type { Services } from '../../services/Services';
-import type { ImportReceipt } from './ImportSummary';
+import type { ImportReceipt, ImportSummary } from './ImportSummary';
 
 const BATCH_SIZE = 200;
 
@@ -23,7 +23,6 @@ export interface UndoResult {
   removedCount: number;
   /** The contacts that stay because they were edited after the import. */
   editedCount: number;
-  isListRemoved: boolean;
 }
 
 function createRemovalWrites({
@@ -43,12 +42,12 @@ function createRemovalWrites({
   ];
 }
 
-/** Removes the groups, fields and list that the import created and nothing uses. Returns whether that includes the list. */
+/** Removes the groups, fields and list that the import created and nothing uses.  */
 async function removeUnusedSchema(
   transaction: RecordTransaction,
   listId: string,
   receipt: ImportReceipt,
-): Promise<boolean> {
+): Promise<void> {
   const groupIds = await getUnusedGroupIds(transaction, receipt.groupIds);
   const fieldIds = await getUnusedFieldIds(
     transaction,
@@ -66,18 +65,19 @@ async function removeUnusedSchema(
       ? [{ type: 'contact_list', id: listId, payload: null } as const]
       : []),
   ]);
-  return isListRemoved;
 }
 
 /** Removes what an import added, except the contacts edited since. After a failure, calling it again continues. */
 export async function undoImport(
   services: Services,
-  listId: string,
-  receipt: ImportReceipt,
+  { listId, receipt }: ImportSummary,
   control: TaskControl = {},
 ): Promise<UndoResult> {
   const { contactIds, linkCounts, lastUpdatedAt } = receipt;
-  const result = { removedCount: 0, editedCount: 0, isListRemoved: false };
+  const result = { removedCount: 0, editedCount: 0 };
+  if (listId === null) {
+    return result;
+  }
   for (const indexes of chunk(range(contactIds.length), BATCH_SIZE)) {
     reportProgress(control, indexes[0], contactIds.length);
     const linkCountsById = new Map(
@@ -98,12 +98,8 @@ export async function undoImport(
       result.editedCount += contacts.length - uneditedContacts.length;
     });
   }
-  await services.records.runTransaction(async transaction => {
-    result.isListRemoved = await removeUnusedSchema(
-      transaction,
-      listId,
-      receipt,
-    );
-  });
+  await services.records.runTransaction(transaction =>
+    removeUnusedSchema(transaction, listId, receipt),
+  );
   return result;
 }
