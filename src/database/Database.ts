@@ -78,7 +78,10 @@ export async function queryJsonElements<Element>(
  * Returns a `VALUES` list of `rowCount` rows of placeholders. Binding rows is faster than reading them
  * from `json_each`. A statement takes at most 32,766 parameters.
  */
-export function formatValuesList(rowCount: number, columnCount: number): string {
+export function formatValuesList(
+  rowCount: number,
+  columnCount: number,
+): string {
   const row = `(?${',?'.repeat(columnCount - 1)})`;
   return `VALUES ${row}${`,${row}`.repeat(rowCount - 1)}`;
 }

@@ -51,7 +51,13 @@ export async function upsertLocalVersions(
     const { listId, contactId, groupId } = getParentKeys(type, payload);
     const json = payload && JSON.stringify(payload);
     checkRecordSize(json ?? '');
-    parameters.push(id, listId ?? null, contactId ?? null, groupId ?? null, json);
+    parameters.push(
+      id,
+      listId ?? null,
+      contactId ?? null,
+      groupId ?? null,
+      json,
+    );
   }
   await sql.query(
     `INSERT INTO records (type, updated_at, device_id, versions, purged, pending,

@@ -32,13 +32,19 @@ async function upsertSearchRows(
   }
   await sql.query(
     `INSERT INTO contact_keys (${KEY_COLUMNS.join(', ')})
-     SELECT ${KEY_VALUES} FROM (${formatValuesList(rows.length, KEY_COLUMNS.length)}) WHERE true
+     SELECT ${KEY_VALUES} FROM (${formatValuesList(
+      rows.length,
+      KEY_COLUMNS.length,
+    )}) WHERE true
      ON CONFLICT (contact_id) DO UPDATE SET ${KEY_ASSIGNMENTS}`,
     keyParameters,
   );
   await sql.query(
     `INSERT OR REPLACE INTO contact_text (row_id, fields, notes)
-     SELECT k.row_id, column2, column3 FROM (${formatValuesList(rows.length, 3)})
+     SELECT k.row_id, column2, column3 FROM (${formatValuesList(
+       rows.length,
+       3,
+     )})
      CROSS JOIN contact_keys k ON k.contact_id = column1`,
     textParameters,
   );
@@ -78,8 +84,8 @@ export async function rebuildSearchRows(
       rows.push(createSearchRow(contact, fields));
     }
     if (rows.length > 0) {
- await upsertSearchRows(sql, rows);
-}
+      await upsertSearchRows(sql, rows);
+    }
     if (contacts.size < batchIds.length) {
       await removeSearchRows(
         sql,

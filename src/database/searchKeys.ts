@@ -56,12 +56,17 @@ function createTextKey(text: string): string | null {
   return text === '' ? null : foldText(text) || null;
 }
 
+function joinValues(values: string[]): string | null {
+  return values.some(Boolean) ? values.join(VALUE_SEPARATOR) : null;
+}
+
 function createMethodsKey(
   methods: ContactMethod[],
-  getValue: (method: ContactMethod) => string,
+  part: 'value' | 'city' | 'region' | 'postcode' | 'country',
 ): string | null {
-  const values = methods.map(method => foldText(getValue(method)));
-  return values.some(Boolean) ? values.join(VALUE_SEPARATOR) : null;
+  return methods.length === 1
+    ? createTextKey(methods[0][part])
+    : joinValues(methods.map(method => foldText(method[part])));
 }
 
 function groupMethodsByKind(
@@ -93,7 +98,10 @@ function createCustomKey(
   if (typeof value !== 'string') {
     return Number(value);
   }
-  return field.type === 'datetime' ? Date.parse(value) : foldText(value);
+  if (field.type === 'datetime') {
+    return Date.parse(value);
+  }
+  return field.type === 'date' ? value : foldText(value);
 }
 
 /** Returns a key that orders by family name, then by given name, each with an empty one last. */
@@ -115,10 +123,12 @@ export function createSearchRow(
   const middleName = createTextKey(contact.middleName);
   const company = createTextKey(contact.company);
   const title = createTextKey(contact.title);
-  const phoneKey = createMethodsKey(phone, formatMethodValue);
-  const emailKey = createMethodsKey(email, formatMethodValue);
-  const urlKey = createMethodsKey(url, formatMethodValue);
-  const addressKey = createMethodsKey(address, formatMethodValue);
+  const phoneKey = createMethodsKey(phone, 'value');
+  const emailKey = createMethodsKey(email, 'value');
+  const urlKey = createMethodsKey(url, 'value');
+  const addressKey = joinValues(
+    address.map(method => foldText(formatMethodValue(method))),
+  );
   const searchableValues: SqlValue[] = [
     name,
     middleName,
@@ -137,6 +147,9 @@ export function createSearchRow(
       continue;
     }
     const key = createCustomKey(field, value);
+    if (key === '') {
+      continue;
+    }
     customKeys[field.id] = key;
     if (field.type !== 'bool') {
       searchableValues.push(
@@ -162,14 +175,14 @@ export function createSearchRow(
       company,
       title,
       phoneKey,
-      createMethodsKey(phone, method => extractDigits(method.value)),
+      joinValues(phone.map(method => extractDigits(method.value))),
       emailKey,
       urlKey,
       addressKey,
-      createMethodsKey(address, method => method.city),
-      createMethodsKey(address, method => method.region),
-      createMethodsKey(address, method => method.postcode),
-      createMethodsKey(address, method => method.country),
+      createMethodsKey(address, 'city'),
+      createMethodsKey(address, 'region'),
+      createMethodsKey(address, 'postcode'),
+      createMethodsKey(address, 'country'),
       JSON.stringify(customKeys),
     ],
     fieldsText: searchableValues

@@ -10,7 +10,10 @@ export function isIsoTimestamp(text: string): boolean {
 
 /** Returns whether `text` is an existing calendar date in the form `YYYY-MM-DD`. */
 export function isIsoDate(text: string): boolean {
-  return ISO_DATE.test(text) && isIsoTimestamp(`${text}T00:00:00.000Z`);
+  // A day past the end of its month makes the date invalid or rolls it over, depending on the engine.
+  return (
+    ISO_DATE.test(text) && new Date(text).getUTCDate() === Number(text.slice(8))
+  );
 }
 
 /** Returns the `YYYY-MM-DD` date of `time` in the device's time zone. */

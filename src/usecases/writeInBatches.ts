@@ -13,7 +13,8 @@ export function writeInBatches(
   control: TaskControl,
 ): Promise<RecordChange[]> {
   return services.records.runTransaction(async transaction => {
-    const batches = chunk(ids, BATCH_SIZE);
+    // Ids ascend in storage order, so sorted batches touch few pages each.
+    const batches = chunk([...ids].sort(), BATCH_SIZE);
     for (const [index, batchIds] of batches.entries()) {
       reportProgress(control, index, batches.length);
       await transaction.write(batchIds.map(createWrite));

@@ -104,7 +104,12 @@ export class ViewCache {
 
     const sortLevels = getEffectiveSortLevels(schema, view);
     if (!entry.sorted || !isEqual(entry.sorted.sortLevels, sortLevels)) {
-      const rows = await getSortedRows(sql, schema, sortLevels);
+      const rows = await getSortedRows(
+        sql,
+        schema,
+        sortLevels,
+        entry.sorted?.rows,
+      );
       entry.sorted = { sortLevels, rows };
     }
     const { rows } = entry.sorted;

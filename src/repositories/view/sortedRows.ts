@@ -12,12 +12,14 @@ import {
 } from './fieldKeys';
 import { buildSql, joinSql, SqlFragment } from './SqlFragment';
 
-/** The contacts of a list that are not deleted, in sort order. The three members are parallel. */
+/** The contacts of a list that are not deleted, in sort order. The two arrays and `initials` are parallel. */
 export interface SortedRows {
   rowIds: number[];
   contactIds: string[];
   /** The argument of `createRailIndex`. */
   initials: string;
+  /** No element of `rowIds` is greater. */
+  maxRowId: number;
 }
 
 function buildSortKey(field: Field): SqlFragment {
@@ -58,11 +60,23 @@ function buildInitial(field: Field): SqlFragment {
   return buildSql`iif(key0 IS NULL, ' ', ${initial})`;
 }
 
-/** `sortLevels` must come from `getEffectiveSortLevels`. */
+function lookUpContactIds(rows: SortedRows, rowIds: number[]): string[] {
+  const contactIdsByRowId = new Array<string>(rows.maxRowId + 1);
+  for (let index = 0; index < rows.rowIds.length; index += 1) {
+    contactIdsByRowId[rows.rowIds[index]] = rows.contactIds[index];
+  }
+  return rowIds.map(rowId => contactIdsByRowId[rowId]);
+}
+
+/**
+ * `sortLevels` must come from `getEffectiveSortLevels`.
+ * `knownRows`, the same contacts in another order, saves transferring their ids again.
+ */
 export async function getSortedRows(
   sql: SqlExecutor,
   schema: ListSchema,
   sortLevels: SortLevel[],
+  knownRows?: SortedRows,
 ): Promise<SortedRows> {
   const fields = sortLevels.flatMap(
     level => findField(schema.fields, level.fieldKey) ?? [],
@@ -76,10 +90,14 @@ export async function getSortedRows(
   const groupsJoin = fields.some(field => field.type === 'groups')
     ? buildGroupNamesJoin(schema)
     : buildSql``;
+  const contactIds = knownRows
+    ? buildSql`NULL`
+    : buildSql`json_group_array(contact_id)`;
   // SQLite keeps the order of a subquery for any aggregate other than count, min and max.
   const statement = buildSql`
-    SELECT json_group_array(row_id) AS rowIds, json_group_array(contact_id) AS contactIds,
-      group_concat(${buildInitial(fields[0])}, '') AS initials
+    SELECT json_group_array(row_id) AS rowIds, ${contactIds} AS contactIds,
+      group_concat(${buildInitial(fields[0])}, '') AS initials,
+      (SELECT max(row_id) FROM contact_keys) AS maxRowId
     FROM (
       SELECT k.row_id, k.contact_id, ${primaryKey} AS key0
       FROM contact_keys k LEFT JOIN contact_text t ON t.row_id = k.row_id ${groupsJoin}
@@ -90,11 +108,16 @@ export async function getSortedRows(
     rowIds: string;
     contactIds: string;
     initials: string | null;
+    maxRowId: number | null;
   }>(statement.text, statement.parameters);
+  const rowIds = JSON.parse(row.rowIds);
   return {
-    rowIds: JSON.parse(row.rowIds),
-    contactIds: JSON.parse(row.contactIds),
+    rowIds,
+    contactIds: knownRows
+      ? lookUpContactIds(knownRows, rowIds)
+      : JSON.parse(row.contactIds),
     initials: row.initials ?? '',
+    maxRowId: row.maxRowId ?? 0,
   };
 }
 
@@ -102,15 +125,20 @@ export async function getSortedRows(
 export function selectRows(
   rows: SortedRows,
   rowIds: number[] | null,
-): Omit<SortedRows, 'rowIds'> {
+): Pick<SortedRows, 'contactIds' | 'initials'> {
   if (rowIds === null || rowIds.length === rows.rowIds.length) {
     return rows;
   }
-  const selectedRowIds = new Set(rowIds);
+  // Without a JIT, a byte per row id is several times faster than a Set.
+  const isSelected = new Uint8Array(rows.maxRowId + 1);
+  for (let index = 0; index < rowIds.length; index += 1) {
+    isSelected[rowIds[index]] = 1;
+  }
   const contactIds: string[] = [];
   const initials: string[] = [];
-  for (let index = 0; index < rows.rowIds.length; index += 1) {
-    if (selectedRowIds.has(rows.rowIds[index])) {
+  const sortedRowIds = rows.rowIds;
+  for (let index = 0; index < sortedRowIds.length; index += 1) {
+    if (isSelected[sortedRowIds[index]] === 1) {
       contactIds.push(rows.contactIds[index]);
       initials.push(rows.initials[index]);
     }

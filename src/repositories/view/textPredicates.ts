@@ -3,7 +3,7 @@ import type { Field } from '../../domain/field';
 import type { Group } from '../../domain/list';
 import { getPhoneDigits } from '../../domain/quickSearch';
 import { foldText } from '../../domain/text';
-import { buildTextKey, PHONE_DIGITS_KEY } from './fieldKeys';
+import { buildTextKey, isMethodField, PHONE_DIGITS_KEY } from './fieldKeys';
 import { buildSql, SqlFragment } from './SqlFragment';
 
 export type TextOperator = 'contains' | 'begins' | 'equals';
@@ -70,7 +70,15 @@ export function buildTextPredicate(
       ),
     );
   }
-  const predicate = buildKeyPredicate(buildTextKey(field), operator, text);
+  const key = buildTextKey(field);
+  if (
+    operator === 'equals' &&
+    field.type !== 'multi' &&
+    !isMethodField(field)
+  ) {
+    return buildSql`${key} = ${text}`;
+  }
+  const predicate = buildKeyPredicate(key, operator, text);
   return field.type === 'phone'
     ? addPhoneDigits(predicate, operator, text)
     : predicate;

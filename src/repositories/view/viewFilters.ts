@@ -83,14 +83,21 @@ async function applyFilter(
   filter: ViewFilter,
   candidateRowIds: number[] | null,
 ): Promise<number[]> {
-  // SQLite omits the join when the predicate reads nothing from `t`.
-  const textJoin = buildSql`LEFT JOIN contact_text t ON t.row_id = k.row_id`;
-  const source = candidateRowIds
-    ? buildSql`json_each(${JSON.stringify(candidateRowIds)}) candidates
-        CROSS JOIN contact_keys k ON k.row_id = candidates.value ${textJoin} WHERE`
-    : buildSql`contact_keys k INDEXED BY contact_keys_by_list ${textJoin}
-        WHERE k.list_id = ${listId} AND k.deleted_at IS NULL AND`;
-  const statement = buildSql`SELECT json_group_array(k.row_id) AS rowIds FROM ${source} ${filter.buildPredicate()}`;
+  const predicate = filter.buildPredicate();
+  // `IS TRUE` keeps the planner from splitting the predicate, so the rows are read once, in storage order.
+  const matches = candidateRowIds
+    ? buildSql`SELECT candidates.value AS row_id
+        FROM json_each(${JSON.stringify(candidateRowIds)}) candidates
+        LEFT JOIN contact_keys k ON k.row_id = candidates.value
+        LEFT JOIN contact_text t ON t.row_id = candidates.value
+        WHERE (${predicate}) IS TRUE`
+    : buildSql`SELECT k.row_id
+        FROM contact_keys k INDEXED BY contact_keys_by_list
+        LEFT JOIN contact_text t ON t.row_id = k.row_id
+        WHERE k.list_id = ${listId} AND k.deleted_at IS NULL AND (${predicate}) IS TRUE`;
+  // SQLite omits the left joins that the predicate does not read, but not in an aggregate query.
+  // The LIMIT keeps the subquery from being merged into one.
+  const statement = buildSql`SELECT json_group_array(row_id) AS rowIds FROM (${matches} LIMIT -1)`;
   const [{ rowIds }] = await sql.query<{ rowIds: string }>(
     statement.text,
     statement.parameters,

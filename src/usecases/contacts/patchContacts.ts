@@ -18,7 +18,7 @@ export async function patchContacts(
   ) => Partial<ContactPayload>,
   control: TaskControl,
 ): Promise<void> {
-  const batches = chunk(contactIds, BATCH_SIZE);
+  const batches = chunk([...contactIds].sort(), BATCH_SIZE);
   for (const [index, batchIds] of batches.entries()) {
     reportProgress(control, index, batches.length);
     const contacts = await getRecords(transaction, 'contact', batchIds);
