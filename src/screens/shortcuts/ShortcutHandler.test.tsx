@@ -141,7 +141,7 @@ test('explains a contact of a deleted list', async () => {
   expect(await screen.findByText(MISSING_CONTACT_MESSAGE)).toBeTruthy();
 });
 
-test.each(['contact/ID', 'find', 'new-contact'])(
+test.each(['contact/ID', 'find'])(
   'kithbook://%s keeps an open editor mounted',
   async path => {
     const list = await createTestList();
@@ -154,6 +154,17 @@ test.each(['contact/ID', 'find', 'new-contact'])(
     expect(app.getRoutes().slice(0, -1)).toEqual(routesWithEditor);
   },
 );
+
+test('returns to an open draft instead of starting a second one', async () => {
+  const { services } = await createTestList();
+  const app = await renderHandler(services, 'kithbook://new-contact');
+  const routesWithEditor = app.getRoutes();
+  await app.deliverLink('kithbook://find');
+
+  await app.deliverLink('kithbook://new-contact');
+
+  expect(app.getRoutes()).toEqual(routesWithEditor);
+});
 
 test('writes no record', async () => {
   const list = await createTestList();

@@ -4,42 +4,61 @@ import {
   type NavigationAction,
   type NavigationState,
 } from '@react-navigation/native';
+import dropRightWhile from 'lodash/dropRightWhile';
+import isEqual from 'lodash/isEqual';
+import last from 'lodash/last';
 import type { Shortcut } from './parseShortcutLink';
 
 /** The routes that hold no draft and run no task, so a shortcut may close them. */
 const BROWSING_ROUTES = ['Lists', 'Table', 'ContactCard'];
 
+function createResetAction(...routes: { name: string; params: object }[]) {
+  return CommonActions.reset({
+    index: routes.length,
+    routes: [{ name: 'Lists' }, ...routes],
+  });
+}
+
 /** Returns the action that shows `shortcut` above any route that could hold unsaved work. */
 export function createShortcutAction(
   shortcut: Shortcut,
   listId: string,
-  { routes }: NavigationState,
+  state: NavigationState,
 ): NavigationAction {
-  const isBrowsing = routes.every(({ name }) => BROWSING_ROUTES.includes(name));
-  const resetTo = (...stack: { name: string; params: object }[]) =>
-    CommonActions.reset({
-      index: stack.length,
-      routes: [{ name: 'Lists' }, ...stack],
-    });
+  const keptRoutes = dropRightWhile(state.routes, ({ name }) =>
+    BROWSING_ROUTES.includes(name),
+  );
+  const taskRoute = last(keptRoutes);
 
   switch (shortcut.action) {
     case 'openContact': {
       const params = { listId, contactId: shortcut.contactId };
-      return isBrowsing
-        ? resetTo({ name: 'Table', params })
-        : StackActions.push('ContactCard', params);
+      return taskRoute
+        ? StackActions.push('ContactCard', params)
+        : createResetAction({ name: 'Table', params });
     }
     case 'findContacts': {
       const params = { listId, shouldFocusSearch: true };
-      return isBrowsing
-        ? resetTo({ name: 'Table', params })
-        : StackActions.push('Table', params);
+      return taskRoute
+        ? StackActions.push('Table', params)
+        : createResetAction({ name: 'Table', params });
     }
     case 'createContact': {
       const params = { listId };
-      return isBrowsing
-        ? resetTo({ name: 'Table', params }, { name: 'ContactEditor', params })
-        : StackActions.push('ContactEditor', params);
+      // A list has one draft of a new contact, which a second editor would duplicate.
+      if (
+        taskRoute?.name === 'ContactEditor' &&
+        isEqual(taskRoute.params, params)
+      ) {
+        const index = keptRoutes.length - 1;
+        return CommonActions.reset({ ...state, index, routes: keptRoutes });
+      }
+      return taskRoute
+        ? StackActions.push('ContactEditor', params)
+        : createResetAction(
+            { name: 'Table', params },
+            { name: 'ContactEditor', params },
+          );
     }
   }
 }
