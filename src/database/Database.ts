@@ -52,6 +52,20 @@ export class Database implements SqlExecutor {
     });
   }
 
+  /** Runs `callback`, whose writes survive the end of the app but not a power loss, without waiting for the disk. */
+  runWithoutDiskSync(
+    callback: (sql: SqlExecutor) => Promise<void>,
+  ): Promise<void> {
+    return this.read(async sql => {
+      await sql.query('PRAGMA synchronous = NORMAL');
+      try {
+        await callback(sql);
+      } finally {
+        await sql.query('PRAGMA synchronous = FULL');
+      }
+    });
+  }
+
   close(): Promise<void> {
     return this.read(() => this.connection.close());
   }

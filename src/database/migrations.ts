@@ -32,7 +32,7 @@ export const MIGRATIONS: string[][] = [
     // State of this device that is never synced. Each value is JSON.
     'CREATE TABLE key_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
 
-    // The two search tables derive from `records`: see searchKeys.ts.
+    // The search tables derive from `records`: see searchKeys.ts and fieldSlots.ts.
     `CREATE TABLE contact_keys (
       row_id INTEGER PRIMARY KEY,
       contact_id TEXT NOT NULL UNIQUE,
@@ -40,7 +40,6 @@ export const MIGRATIONS: string[][] = [
       deleted_at INTEGER,
       created_at INTEGER NOT NULL,
       updated_at INTEGER NOT NULL,
-      photo_ref TEXT,
       sort_name TEXT,
       tie_key TEXT NOT NULL,
       name TEXT,
@@ -49,6 +48,7 @@ export const MIGRATIONS: string[][] = [
       family_name TEXT,
       company TEXT,
       title TEXT,
+      slot_0, slot_1, slot_2, slot_3, slot_4, slot_5, slot_6, slot_7, slot_8, slot_9, slot_10, slot_11,
       phone TEXT,
       phone_digits TEXT,
       email TEXT,
@@ -58,10 +58,12 @@ export const MIGRATIONS: string[][] = [
       region TEXT,
       postcode TEXT,
       country TEXT,
-      custom BLOB NOT NULL
+      photo_ref TEXT,
+      custom BLOB
     )`,
     'CREATE INDEX contact_keys_by_name ON contact_keys (list_id, deleted_at, sort_name, tie_key, contact_id)',
     'CREATE INDEX contact_keys_by_list ON contact_keys (list_id, deleted_at)',
     'CREATE TABLE contact_text (row_id INTEGER PRIMARY KEY, fields TEXT NOT NULL, notes TEXT)',
+    'CREATE TABLE field_slots (field_id TEXT PRIMARY KEY, list_id TEXT NOT NULL, slot INTEGER NOT NULL, UNIQUE (list_id, slot))',
   ],
 ];

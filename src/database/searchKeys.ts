@@ -11,6 +11,7 @@ import { extractDigits, foldText } from '../domain/text';
 import { extractPlainText } from '../formats/notes/plainText';
 import type { SqlValue } from '../platform/SqlDriver';
 import type { ContactWithMethods } from './contactQueries';
+import { SLOT_COLUMNS } from './fieldSlots';
 
 /** Separates the values of a multi-valued key, preferred value first. Folded text never contains it. */
 export const VALUE_SEPARATOR = '\x1f';
@@ -43,7 +44,13 @@ export const KEY_COLUMNS = [
   'postcode',
   'country',
   'custom',
+  ...SLOT_COLUMNS,
 ];
+
+export interface IndexedField extends CustomField {
+  /** See fieldSlots.ts. */
+  slot: number | undefined;
+}
 
 export interface SearchRow {
   keys: SqlValue[];
@@ -114,7 +121,7 @@ function createTieKey(
 
 export function createSearchRow(
   contact: ContactWithMethods,
-  customFields: CustomField[],
+  customFields: IndexedField[],
 ): SearchRow {
   const { phone, email, url, address } = groupMethodsByKind(contact.methods);
   const name = createTextKey(formatDisplayName(contact));
@@ -140,7 +147,8 @@ export function createSearchRow(
     addressKey,
   ];
 
-  const customKeys: Record<string, string | number> = {};
+  const slotKeys = new Array<SqlValue>(SLOT_COLUMNS.length).fill(null);
+  let jsonKeys: Record<string, SqlValue> | null = null;
   for (const field of customFields) {
     const value = readCustomValue(field, contact.custom);
     if (value === null) {
@@ -150,7 +158,12 @@ export function createSearchRow(
     if (key === '') {
       continue;
     }
-    customKeys[field.id] = key;
+    if (field.slot === undefined) {
+      jsonKeys ??= {};
+      jsonKeys[field.id] = key;
+    } else {
+      slotKeys[field.slot] = key;
+    }
     if (field.type !== 'bool') {
       searchableValues.push(
         field.type === 'datetime' ? formatLocalIsoDateTime(key) : key,
@@ -183,7 +196,8 @@ export function createSearchRow(
       createMethodsKey(address, 'region'),
       createMethodsKey(address, 'postcode'),
       createMethodsKey(address, 'country'),
-      JSON.stringify(customKeys),
+      jsonKeys && JSON.stringify(jsonKeys),
+      ...slotKeys,
     ],
     fieldsText: searchableValues
       .filter(value => value !== null)

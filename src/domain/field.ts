@@ -65,9 +65,9 @@ export function listFields(customFields: CustomField[]): Field[] {
   ];
 }
 
-export function findField(
-  fields: Field[],
+export function findField<ListedField extends Field>(
+  fields: ListedField[],
   fieldKey: string | null,
-): Field | undefined {
+): ListedField | undefined {
   return fields.find(field => field.key === fieldKey);
 }

@@ -36,7 +36,10 @@ export async function openStore(database: Database) {
 
   function saveValue(key: string, value: unknown): void {
     // On a full disk the state stays in force until the app closes, and no contact data is at stake.
-    setStoredValue(database, key, value).catch(() => undefined);
+    // Each keystroke of a search is saved, and its query must not wait for the disk.
+    database
+      .runWithoutDiskSync(sql => setStoredValue(sql, key, value))
+      .catch(() => undefined);
   }
 
   let savedState = store.getState();

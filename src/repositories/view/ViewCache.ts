@@ -1,12 +1,12 @@
 import isEqual from 'lodash/isEqual';
 import type { SqlExecutor } from '../../database/Database';
 import type { RecordWriter } from '../../database/RecordWriter';
-import type { ListSchema } from '../../domain/list';
 import { createRailIndex, RailIndex } from '../../domain/rail';
 import type { RecordType } from '../../domain/record';
 import { getEffectiveSortLevels } from '../../domain/sortLevels';
 import { DEFAULT_SORT_LEVELS, SortLevel, ViewState } from '../../domain/view';
 import { getListSchema } from '../ListRepository';
+import { getKeyedSchema, KeyedSchema } from './fieldKeys';
 import { getSortedRows, selectRows, SortedRows } from './sortedRows';
 import {
   applyFilters,
@@ -57,7 +57,7 @@ interface Match {
 /** What is known of one list. A commit replaces the object, so a running query cannot store a stale part. */
 interface CacheEntry {
   listId: string;
-  schema?: ListSchema | null;
+  schema?: KeyedSchema;
   sorted?: { sortLevels: SortLevel[]; rows: SortedRows };
   /** The newest first. */
   matches: Match[];
@@ -97,10 +97,14 @@ export class ViewCache {
       this.entry = { listId, matches: [] };
     }
     const entry = this.entry;
-    const schema = (entry.schema ??= await getListSchema(sql, listId));
-    if (schema === null) {
-      return EMPTY_VIEW;
+    if (!entry.schema) {
+      const listSchema = await getListSchema(sql, listId);
+      if (listSchema === null) {
+        return EMPTY_VIEW;
+      }
+      entry.schema = await getKeyedSchema(sql, listSchema);
     }
+    const { schema } = entry;
 
     const sortLevels = getEffectiveSortLevels(schema, view);
     if (!entry.sorted || !isEqual(entry.sorted.sortLevels, sortLevels)) {

@@ -3,6 +3,7 @@ import type { ListSchema } from '../../domain/list';
 import { getEffectiveSortLevels } from '../../domain/sortLevels';
 import type { ViewState } from '../../domain/view';
 import { countContacts } from '../ContactRepository';
+import { getKeyedSchema } from './fieldKeys';
 import { getSortedRows, selectRows } from './sortedRows';
 import { applyFilters, listViewFilters } from './viewFilters';
 
@@ -12,9 +13,10 @@ export async function getViewContactIds(
   schema: ListSchema,
   view: ViewState,
 ): Promise<string[]> {
+  const keyedSchema = await getKeyedSchema(sql, schema);
   return selectRows(
-    await getSortedRows(sql, schema, getEffectiveSortLevels(schema, view)),
-    await applyFilters(sql, schema.list.id, listViewFilters(schema, view)),
+    await getSortedRows(sql, keyedSchema, getEffectiveSortLevels(schema, view)),
+    await applyFilters(sql, schema.list.id, listViewFilters(keyedSchema, view)),
   ).contactIds;
 }
 
@@ -24,6 +26,7 @@ export async function countViewContacts(
   view: ViewState,
 ): Promise<number> {
   const listId = schema.list.id;
-  const rowIds = await applyFilters(sql, listId, listViewFilters(schema, view));
+  const filters = listViewFilters(await getKeyedSchema(sql, schema), view);
+  const rowIds = await applyFilters(sql, listId, filters);
   return rowIds?.length ?? countContacts(sql, listId);
 }

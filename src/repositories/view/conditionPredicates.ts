@@ -2,17 +2,17 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { findConditionFault } from '../../domain/conditions';
 import { getStartOfLocalDate } from '../../domain/dates';
-import { Field, findField } from '../../domain/field';
-import type { Group, ListSchema } from '../../domain/list';
+import { findField } from '../../domain/field';
+import type { Group } from '../../domain/list';
 import { foldText } from '../../domain/text';
 import type { Condition, ConditionSet, Operator } from '../../domain/view';
-import { buildKey } from './fieldKeys';
+import type { KeyedField, KeyedSchema } from './fieldKeys';
 import { buildSql, joinSql, SqlFragment } from './SqlFragment';
 import { buildMembershipPredicate, buildTextPredicate } from './textPredicates';
 
 /** Returns the key's lowest value that equals `value`, and its highest. */
 function getKeyRange(
-  field: Field,
+  field: KeyedField,
   value: string,
 ): [string | number, string | number] {
   if (field.type === 'datetime') {
@@ -25,7 +25,7 @@ function getKeyRange(
 }
 
 function buildEqualsPredicate(
-  field: Field,
+  field: KeyedField,
   groups: Group[],
   value: string,
 ): SqlFragment {
@@ -34,14 +34,14 @@ function buildEqualsPredicate(
       return buildMembershipPredicate(groups.filter(({ id }) => id === value));
     case 'bool':
       // A value that was never set counts as No.
-      return buildSql`coalesce(${buildKey(field)}, 0) = ${Number(
+      return buildSql`coalesce(${field.keySql}, 0) = ${Number(
         value === 'true',
       )}`;
     case 'number':
     case 'date':
     case 'datetime': {
       const [lowest, highest] = getKeyRange(field, value);
-      return buildSql`${buildKey(field)} BETWEEN ${lowest} AND ${highest}`;
+      return buildSql`${field.keySql} BETWEEN ${lowest} AND ${highest}`;
     }
     default:
       return buildTextPredicate(field, groups, 'equals', foldText(value));
@@ -49,7 +49,7 @@ function buildEqualsPredicate(
 }
 
 function buildOperatorPredicate(
-  field: Field,
+  field: KeyedField,
   groups: Group[],
   operator: Operator,
   value: string,
@@ -70,14 +70,14 @@ function buildOperatorPredicate(
       return buildEqualsPredicate(field, groups, value);
     case 'lessThan':
     case 'before':
-      return buildSql`${buildKey(field)} < ${getKeyRange(field, value)[0]}`;
+      return buildSql`${field.keySql} < ${getKeyRange(field, value)[0]}`;
     case 'greaterThan':
     case 'after':
-      return buildSql`${buildKey(field)} > ${getKeyRange(field, value)[1]}`;
+      return buildSql`${field.keySql} > ${getKeyRange(field, value)[1]}`;
     case 'notEmpty':
       return field.type === 'groups'
         ? buildMembershipPredicate(groups)
-        : buildSql`${buildKey(field)} IS NOT NULL`;
+        : buildSql`${field.keySql} IS NOT NULL`;
     case 'notContains':
       return buildNegation('contains');
     case 'notEquals':
@@ -88,7 +88,7 @@ function buildOperatorPredicate(
 }
 
 function buildConditionPredicate(
-  schema: ListSchema,
+  schema: KeyedSchema,
   condition: Condition,
 ): SqlFragment {
   const field = findField(schema.fields, condition.fieldKey);
@@ -104,7 +104,7 @@ function buildConditionPredicate(
 
 /** `conditions` must not be empty. */
 export function buildConditionSetPredicate(
-  schema: ListSchema,
+  schema: KeyedSchema,
   { match, conditions }: ConditionSet,
 ): SqlFragment {
   return buildSql`(${joinSql(

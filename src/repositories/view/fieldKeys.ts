@@ -1,11 +1,12 @@
 // The SQL expressions of a field's keys, over `contact_keys k` and `contact_text t`.
+import type { SqlExecutor } from '../../database/Database';
+import { getFieldSlots, SLOT_COLUMNS } from '../../database/fieldSlots';
 import { VALUE_SEPARATOR } from '../../database/searchKeys';
-import type { BuiltInFieldKey, Field } from '../../domain/field';
+import { BuiltInFieldKey, Field, isBuiltInFieldKey } from '../../domain/field';
+import type { ListSchema } from '../../domain/list';
 import { buildSql, SqlFragment } from './SqlFragment';
 
-type StoredFieldKey = Exclude<BuiltInFieldKey, 'groups'>;
-
-const KEY_COLUMNS_BY_FIELD: Record<StoredFieldKey, string> = {
+const KEY_COLUMNS_BY_FIELD: Record<BuiltInFieldKey, string> = {
   name: 'k.name',
   givenName: 'k.given_name',
   middleName: 'k.middle_name',
@@ -20,6 +21,7 @@ const KEY_COLUMNS_BY_FIELD: Record<StoredFieldKey, string> = {
   region: 'k.region',
   postcode: 'k.postcode',
   country: 'k.country',
+  groups: 'NULL',
   notes: 't.notes',
   createdAt: 'k.created_at',
   updatedAt: 'k.updated_at',
@@ -43,24 +45,42 @@ export function isMethodField(field: Field): boolean {
   return METHOD_FIELD_KEYS.includes(field.key);
 }
 
-function getJsonPath(field: Field): string {
-  return `$.${JSON.stringify(field.key)}`;
+export interface KeyedField extends Field {
+  /** The typed key: folded text, a number, or null for an empty value. Groups has none. */
+  keySql: SqlFragment;
 }
 
-/** Returns the typed key of any field but Groups: folded text, a number, or null when it is empty. */
-export function buildKey(field: Field): SqlFragment {
-  return field.customField
-    ? buildSql`(k.custom ->> ${getJsonPath(field)})`
-    : new SqlFragment(KEY_COLUMNS_BY_FIELD[field.key as StoredFieldKey]);
+export interface KeyedSchema extends ListSchema {
+  fields: KeyedField[];
+}
+
+function buildKey(field: Field, slot: number | undefined): SqlFragment {
+  if (isBuiltInFieldKey(field.key)) {
+    return new SqlFragment(KEY_COLUMNS_BY_FIELD[field.key]);
+  }
+  return slot === undefined
+    ? buildSql`(k.custom ->> ${`$.${JSON.stringify(field.key)}`})`
+    : new SqlFragment(`k.${SLOT_COLUMNS[slot]}`);
+}
+
+export async function getKeyedSchema(
+  sql: SqlExecutor,
+  schema: ListSchema,
+): Promise<KeyedSchema> {
+  const slots = await getFieldSlots(sql, schema.list.id);
+  const fields = schema.fields.map(field => ({
+    ...field,
+    keySql: buildKey(field, slots.get(field.key)),
+  }));
+  return { ...schema, fields };
 }
 
 /** Returns the text in which a quick search that is limited to `field` looks. */
-export function buildTextKey(field: Field): SqlFragment {
-  const key = buildKey(field);
+export function buildTextKey(field: KeyedField): SqlFragment {
+  const key = field.keySql;
   switch (field.type) {
     case 'number':
-      // `->` keeps the text that JavaScript wrote, which SQLite's own formatting would round.
-      return buildSql`(k.custom -> ${getJsonPath(field)})`;
+      return buildSql`iif(${key} IS NULL, NULL, printf('%.15g', ${key}))`;
     case 'bool':
       return buildSql`iif(${key}, 'yes', 'no')`;
     case 'datetime':

@@ -1,13 +1,13 @@
 import type { SqlExecutor } from '../../database/Database';
 import { VALUE_SEPARATOR } from '../../database/searchKeys';
-import { Field, findField } from '../../domain/field';
-import type { ListSchema } from '../../domain/list';
+import { findField } from '../../domain/field';
 import { foldText } from '../../domain/text';
 import type { SortLevel } from '../../domain/view';
 import {
-  buildKey,
   buildPreferredKey,
   isMethodField,
+  KeyedField,
+  KeyedSchema,
   PHONE_DIGITS_KEY,
 } from './fieldKeys';
 import { buildSql, joinSql, SqlFragment } from './SqlFragment';
@@ -22,7 +22,7 @@ export interface SortedRows {
   maxRowId: number;
 }
 
-function buildSortKey(field: Field): SqlFragment {
+function buildSortKey(field: KeyedField): SqlFragment {
   switch (field.type) {
     case 'name':
       return buildSql`k.sort_name`;
@@ -31,18 +31,18 @@ function buildSortKey(field: Field): SqlFragment {
     case 'phone':
       return buildSql`coalesce(${buildPreferredKey(
         PHONE_DIGITS_KEY,
-      )}, ${buildPreferredKey(buildKey(field))})`;
+      )}, ${buildPreferredKey(field.keySql)})`;
     case 'multi':
-      return buildSql`replace(${buildKey(field)}, ${VALUE_SEPARATOR}, ', ')`;
+      return buildSql`replace(${field.keySql}, ${VALUE_SEPARATOR}, ', ')`;
     default:
       return isMethodField(field)
-        ? buildPreferredKey(buildKey(field))
-        : buildKey(field);
+        ? buildPreferredKey(field.keySql)
+        : field.keySql;
   }
 }
 
 /** Joins `memberships.group_names`: each contact's folded group names in the order of `schema.groups`. */
-function buildGroupNamesJoin(schema: ListSchema): SqlFragment {
+function buildGroupNamesJoin(schema: KeyedSchema): SqlFragment {
   const groups = schema.groups.map(group => [group.id, foldText(group.name)]);
   return buildSql`LEFT JOIN (
     SELECT m.contact_id, group_concat(g.value ->> 1, ', ' ORDER BY g.key) AS group_names
@@ -52,7 +52,7 @@ function buildGroupNamesJoin(schema: ListSchema): SqlFragment {
   ) memberships ON memberships.contact_id = k.contact_id`;
 }
 
-function buildInitial(field: Field): SqlFragment {
+function buildInitial(field: KeyedField): SqlFragment {
   const initial =
     field.type === 'bool'
       ? buildSql`iif(key0, 'y', 'n')`
@@ -74,7 +74,7 @@ function lookUpContactIds(rows: SortedRows, rowIds: number[]): string[] {
  */
 export async function getSortedRows(
   sql: SqlExecutor,
-  schema: ListSchema,
+  schema: KeyedSchema,
   sortLevels: SortLevel[],
   knownRows?: SortedRows,
 ): Promise<SortedRows> {

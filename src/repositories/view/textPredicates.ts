@@ -1,9 +1,13 @@
 import { VALUE_SEPARATOR } from '../../database/searchKeys';
-import type { Field } from '../../domain/field';
 import type { Group } from '../../domain/list';
 import { getPhoneDigits } from '../../domain/quickSearch';
 import { foldText } from '../../domain/text';
-import { buildTextKey, isMethodField, PHONE_DIGITS_KEY } from './fieldKeys';
+import {
+  buildTextKey,
+  isMethodField,
+  KeyedField,
+  PHONE_DIGITS_KEY,
+} from './fieldKeys';
 import { buildSql, SqlFragment } from './SqlFragment';
 
 export type TextOperator = 'contains' | 'begins' | 'equals';
@@ -56,7 +60,7 @@ export function buildMembershipPredicate(groups: Group[]): SqlFragment {
 
 /** `text` is folded. The predicate is null, not false, for an empty value. */
 export function buildTextPredicate(
-  field: Field,
+  field: KeyedField,
   groups: Group[],
   operator: TextOperator,
   text: string,

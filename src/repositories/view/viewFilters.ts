@@ -1,9 +1,9 @@
 import type { SqlExecutor } from '../../database/Database';
 import { findField } from '../../domain/field';
-import type { ListSchema } from '../../domain/list';
 import { isNarrowerWord, splitSearchWords } from '../../domain/quickSearch';
 import type { ViewState } from '../../domain/view';
 import { buildConditionSetPredicate } from './conditionPredicates';
+import type { KeyedSchema } from './fieldKeys';
 import { buildSql, SqlFragment } from './SqlFragment';
 import {
   buildAllFieldsPredicate,
@@ -21,7 +21,7 @@ export interface ViewFilter {
 }
 
 export function listViewFilters(
-  schema: ListSchema,
+  schema: KeyedSchema,
   { groupId, markedOnly, advancedSearch, quickText, quickFieldKey }: ViewState,
 ): ViewFilter[] {
   const filters: ViewFilter[] = [];
