@@ -20,3 +20,16 @@ export function reportProgress(
   }
   control.onProgress?.(totalCount === 0 ? 1 : completedCount / totalCount);
 }
+
+/** Returns the control of a phase that covers the fractions `start` to `end` of the task of `control`. */
+export function createPhaseControl(
+  control: TaskControl,
+  start: number,
+  end: number,
+): TaskControl {
+  return {
+    signal: control.signal,
+    onProgress: fraction =>
+      control.onProgress?.(start + fraction * (end - start)),
+  };
+}
