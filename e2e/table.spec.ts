@@ -9,6 +9,7 @@ import {
   getRow,
   getRowButton,
   getRowNames,
+  getRowScroller,
   loadSampleList,
   navigateTo,
   openApp,
@@ -32,9 +33,10 @@ async function createSmallList(page: Page): Promise<string> {
 async function scrollRows(page: Page, rowCount: number): Promise<string[]> {
   await expect.poll(() => getRowNames(page)).not.toEqual([]);
   const [firstName] = await getRowNames(page);
-  await page
-    .getByTestId('table-rows')
-    .evaluate((list, top) => list.scrollTo({ top }), rowCount * 48);
+  await getRowScroller(page).evaluate(
+    (list, top) => list.scrollTo({ top }),
+    rowCount * 48,
+  );
   await expect(getRowButton(page, firstName)).toHaveCount(0);
   await expect
     .poll(async () => (await getRowNames(page)).length)
@@ -173,7 +175,7 @@ test('contacts that are added above the visible rows do not move them', async ({
 
   await expect(page.getByText('302 contacts').last()).toBeVisible();
   await expect
-    .poll(() => page.getByTestId('table-rows').evaluate(list => list.scrollTop))
+    .poll(() => getRowScroller(page).evaluate(list => list.scrollTop))
     .toBe(152 * 48);
   await expectRows(page, names);
 });

@@ -19,6 +19,10 @@ export function getColumnHeader(page: Page, label: string): Locator {
     .filter({ has: page.getByText(label, { exact: true }) });
 }
 
+export function getRowScroller(page: Page): Locator {
+  return page.getByTestId('table-rows').locator('> div');
+}
+
 /** Returns the names of the rows on screen, from the top. Rows are recycled, so their DOM order means nothing. */
 export function getRowNames(page: Page): Promise<string[]> {
   return page

@@ -12,7 +12,7 @@ import {
   useMemo,
   useRef,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TableRow } from './TableRow';
 import type { TableRows } from './useTableRows';
 
@@ -96,23 +96,24 @@ export const TableBody = memo(function TableBody({
   useEffect(() => listRef.current?.clearCaches(), [rowHeight]);
 
   return (
-    <LegendList
-      ref={listRef}
-      testID="table-rows"
-      data={contactIds}
-      dataKey={dataKey}
-      extraData={selectedContactId}
-      keyExtractor={getContactKey}
-      renderItem={renderRow}
-      recycleItems
-      estimatedItemSize={rowHeight}
-      getFixedItemSize={() => rowHeight}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onFirstVisibleItemChanged={({ index }) => loadRowsFrom(index)}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-    />
+    <View role="rowgroup" testID="table-rows" style={styles.list}>
+      <LegendList
+        ref={listRef}
+        data={contactIds}
+        dataKey={dataKey}
+        extraData={selectedContactId}
+        keyExtractor={getContactKey}
+        renderItem={renderRow}
+        recycleItems
+        estimatedItemSize={rowHeight}
+        getFixedItemSize={() => rowHeight}
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onFirstVisibleItemChanged={({ index }) => loadRowsFrom(index)}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+      />
+    </View>
   );
 });
 

@@ -8,14 +8,15 @@ export interface TextRange {
 }
 
 const PRINTABLE_ASCII = /^[\x20-\x7e]*$/;
+const CHARACTERS_WITH_MARKS = /[^][\u0300-\u036f]*/g;
 /** The number of characters that an excerpt keeps before its first match. */
 const EXCERPT_LEAD_LENGTH = 8;
 const MAX_EXCERPT_LENGTH = 160;
 
 interface MappedText {
   text: string;
-  /** The index in the source of each character of `text`; null when they are equal. */
-  sourceIndexes: number[] | null;
+  /** The source of each character of `text`; null when the indexes are the same. */
+  sourceRanges: TextRange[] | null;
 }
 
 function mapCharacters(
@@ -23,22 +24,27 @@ function mapCharacters(
   mapCharacter: (character: string) => string,
 ): MappedText {
   let text = '';
-  const sourceIndexes: number[] = [];
-  for (let index = 0; index < source.length; index += 1) {
-    text += mapCharacter(source[index]);
-    while (sourceIndexes.length < text.length) {
-      sourceIndexes.push(index);
+  const sourceRanges: TextRange[] = [];
+  let start = 0;
+  for (const character of source.match(CHARACTERS_WITH_MARKS) ?? []) {
+    const end = start + character.length;
+    text += mapCharacter(character);
+    while (sourceRanges.length < text.length) {
+      sourceRanges.push({ start, end });
     }
+    start = end;
   }
-  return { text, sourceIndexes };
+  return { text, sourceRanges };
 }
 
 function foldCharacter(character: string): string {
-  return character <= '~' ? character.toLowerCase() : foldText(character);
+  return character.length === 1 && character <= '~'
+    ? character.toLowerCase()
+    : foldText(character);
 }
 
 function findWordRanges(
-  { text, sourceIndexes }: MappedText,
+  { text, sourceRanges }: MappedText,
   word: string,
 ): TextRange[] {
   const ranges: TextRange[] = [];
@@ -46,8 +52,8 @@ function findWordRanges(
   while (start !== -1) {
     const end = start + word.length;
     ranges.push(
-      sourceIndexes
-        ? { start: sourceIndexes[start], end: sourceIndexes[end - 1] + 1 }
+      sourceRanges
+        ? { start: sourceRanges[start].start, end: sourceRanges[end - 1].end }
         : { start, end },
     );
     start = text.indexOf(word, end);
@@ -90,7 +96,7 @@ export function findMatchRanges(
     return [];
   }
   const foldedText = PRINTABLE_ASCII.test(text)
-    ? { text: text.toLowerCase(), sourceIndexes: null }
+    ? { text: text.toLowerCase(), sourceRanges: null }
     : mapCharacters(text, foldCharacter);
   return mergeRanges(
     words.flatMap(word => {

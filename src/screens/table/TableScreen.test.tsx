@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -22,7 +23,11 @@ async function renderTable({ services, listId }: TestList) {
     params: { listId },
   });
   fireEvent(await screen.findByTestId('contact-table'), 'layout', LAYOUT_EVENT);
-  fireEvent(screen.getByTestId('table-rows'), 'layout', LAYOUT_EVENT);
+  fireEvent(
+    screen.getByTestId('table-rows').findByType(ScrollView),
+    'layout',
+    LAYOUT_EVENT,
+  );
   await screen.findAllByRole('checkbox', { name: /^Mark (?!all)/ });
   return result;
 }
