@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { MenuButton, useToast } from '../../src/components/ui';
 import { useServices } from '../../src/context/ServicesContext';
@@ -8,12 +9,21 @@ import { loadSampleList } from '../sampleData/loadSampleList';
 
 const CONTACT_COUNTS = [200, 20_000];
 
-/** A tab at the window's edge that adds a list of invented contacts. */
+function useIsListPickerOpen(): boolean {
+  const navigation = useNavigation();
+  return useSyncExternalStore(
+    listener => navigation.addListener('state', listener),
+    () => (navigation.getState()?.index ?? 0) === 0,
+  );
+}
+
+/** A tab at the edge of the list picker that adds a list of invented contacts. */
 export function SampleListButton() {
   const styles = useStyles();
   const services = useServices();
   const { showToast, showError } = useToast();
   const [isLoading, setIsLoading] = useState(false);
+  const isListPickerOpen = useIsListPickerOpen();
 
   function loadContacts(contactCount: number) {
     setIsLoading(true);
@@ -23,6 +33,9 @@ export function SampleListButton() {
       .finally(() => setIsLoading(false));
   }
 
+  if (!isListPickerOpen) {
+    return null;
+  }
   return (
     <View style={styles.tab}>
       <MenuButton
@@ -43,7 +56,6 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     position: 'absolute',
     start: 0,
     bottom: '20%',
-    opacity: 0.6,
     borderTopEndRadius: radii.xl,
     borderBottomEndRadius: radii.xl,
     backgroundColor: colors.border,
