@@ -21,8 +21,6 @@ export const CONTACT_HEADERS = {
   richNotes: 'Notes (formatted)',
 } as const;
 
-
-
 const FIELD_TYPE_NAMES: Record<FieldType, string> = {
   text: 'text',
   multiline: 'multiline text',

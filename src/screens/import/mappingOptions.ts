@@ -48,7 +48,6 @@ const SIMPLE_TARGETS: Record<SimpleTarget, [string, IconName]> = {
   detail: ['Line in the notes', 'playlist-plus'],
 };
 
-
 const ADDRESS_PARTS = [
   'street',
   'city',
@@ -56,7 +55,6 @@ const ADDRESS_PARTS = [
   'postcode',
   'country',
 ] as const;
-
 
 function getMethodName({ kind, part }: MethodMapping): string {
   if (part === 'label' || part === 'preferred') {
