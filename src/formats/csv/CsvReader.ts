@@ -3,6 +3,9 @@ import { LineBuffer } from '../text/LineBuffer';
 import { CsvParser, MAX_ROW_LENGTH } from './CsvParser';
 import { cleanCell, CsvLayout } from './findLayout';
 
+/** A rule or a code fence around pasted rows. */
+const SEPARATOR_LINE = /^[-=_*`~#]+$/;
+
 export interface CsvRecord {
   /** The row's number in a spreadsheet, starting at 1. */
   rowNumber: number;
@@ -42,6 +45,10 @@ export class CsvReader {
     for (const row of this.parser.parseLines(lines, isLast)) {
       this.rowCount += 1;
       const cells = row.map(cleanCell);
+      const isSeparator =
+        cells.length === 1 &&
+        headers.length > 1 &&
+        SEPARATOR_LINE.test(cells[0]);
       // Joined exports repeat their header.
       const isHeader =
         headers.length > 1 &&
@@ -49,6 +56,7 @@ export class CsvReader {
       if (
         this.rowCount > leadingRowCount &&
         !isHeader &&
+        !isSeparator &&
         cells.some(cell => cell !== '')
       ) {
         records.push({ rowNumber: this.rowCount, cells });

@@ -2,7 +2,9 @@
 const LINE_ENDING = /\r{1,2}\n|\r/g;
 
 export function normalizeLineEndings(text: string): string {
-  return text.includes('\r') ? text.replace(LINE_ENDING, '\n') : text;
+  // A string search is several times faster than a regular expression, which has no JIT.
+  const lfText = text.replaceAll('\r\n', '\n');
+  return lfText.includes('\r') ? text.replace(LINE_ENDING, '\n') : lfText;
 }
 
 /** Turns chunks of text into runs of complete lines that end with a line feed. */

@@ -1,5 +1,5 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { isomorphicDecode } from '@exodus/bytes/encoding.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { DEFAULT_ENCODING, hasReplacementCharacter } from '../text/encodings';
 import { normalizeLineEndings } from '../text/LineBuffer';
 import {
@@ -21,69 +21,75 @@ export interface Property {
 }
 
 const MAX_CACHED_HEADS = 2000;
-/** The escape character starts a shift sequence of ISO-2022-JP. */
-// eslint-disable-next-line no-control-regex
-const NON_ASCII = /[\x1b\x80-\uffff]/;
 
 /** Turns unfolded lines into properties. */
 export class PropertyDecoder {
   hasUndecodableText = false;
   private readonly heads = new Map<string, PropertyHead | null>();
 
-  /** `encoding` is that of lines that are byte strings, or null when the lines are already text. */
+  /** `encoding` is that of the byte strings that it receives, or null when it receives text. */
   constructor(private readonly encoding: string | null) {}
 
-  decodeLine(line: string): Property {
-    const separatorIndex = findValueSeparator(line);
-    const head =
-      separatorIndex > 0 ? this.getHead(line.slice(0, separatorIndex)) : null;
-    const value = head ? line.slice(separatorIndex + 1) : line;
-    if (head?.transferEncoding === 'quotedPrintable') {
-      return { head, value: this.decodeQuotedValue(value, head) };
+  /** Decodes `rawLines` in one call, and again each line that declares a transfer encoding or a charset. */
+  decodeLines(rawLines: string): Property[] {
+    const text =
+      this.encoding === null
+        ? rawLines
+        : decodeByteString(rawLines, this.encoding);
+    const hasReplacements = hasReplacementCharacter(text);
+    const lines = text.split('\n');
+    const properties: Property[] = [];
+    let rawLineList: string[] | undefined;
+    for (let index = 0; index < lines.length; index += 1) {
+      if (lines[index] === '') {
+        continue;
+      }
+      let property = this.parseLine(lines[index]);
+      if (property.head?.hasOwnEncoding) {
+        rawLineList ??= rawLines.split('\n');
+        property = this.decodeDeclaredLine(rawLineList[index], property.head);
+      } else if (hasReplacements) {
+        this.checkText(lines[index]);
+      }
+      properties.push(property);
     }
-    return {
-      head,
-      value: NON_ASCII.test(value) ? this.decodeText(value, head) : value,
-    };
+    return properties;
   }
 
-  private getHead(text: string): PropertyHead | null {
-    let head = this.heads.get(text);
+  private parseLine(line: string): Property {
+    const separatorIndex = findValueSeparator(line);
+    const headText = separatorIndex < 0 ? '' : line.slice(0, separatorIndex);
+    let head = this.heads.get(headText);
     if (head === undefined) {
-      head = parsePropertyHead(
-        NON_ASCII.test(text)
-          ? this.decodeText(text, parsePropertyHead(text))
-          : text,
-      );
+      head = parsePropertyHead(headText);
       if (this.heads.size < MAX_CACHED_HEADS) {
-        this.heads.set(text, head);
+        this.heads.set(headText, head);
       }
     }
-    return head;
+    return { head, value: head ? line.slice(separatorIndex + 1) : line };
   }
 
-  private decodeText(text: string, head: PropertyHead | null): string {
-    return this.encoding === null
-      ? this.checkText(text)
-      : this.decodeBytes(text, head);
-  }
-
-  private decodeQuotedValue(value: string, head: PropertyHead): string {
-    const byteString =
-      this.encoding === null
-        ? isomorphicDecode(utf8fromStringLoose(value))
-        : value;
-    return normalizeLineEndings(
-      this.decodeBytes(decodeQuotedPrintable(byteString), head),
-    );
-  }
-
-  private decodeBytes(byteString: string, head: PropertyHead | null): string {
+  private decodeDeclaredLine(rawLine: string, head: PropertyHead): Property {
     const encoding = resolveCharset(
-      head?.parameters.get('CHARSET'),
+      head.parameters.get('CHARSET'),
       this.encoding ?? DEFAULT_ENCODING,
     );
-    return this.checkText(decodeByteString(byteString, encoding));
+    if (head.transferEncoding !== 'quotedPrintable') {
+      return this.parseLine(
+        this.checkText(
+          this.encoding === null
+            ? rawLine
+            : decodeByteString(rawLine, encoding),
+        ),
+      );
+    }
+    const rawValue = rawLine.slice(findValueSeparator(rawLine) + 1);
+    const byteString =
+      this.encoding === null
+        ? isomorphicDecode(utf8fromStringLoose(rawValue))
+        : rawValue;
+    const value = decodeByteString(decodeQuotedPrintable(byteString), encoding);
+    return { head, value: normalizeLineEndings(this.checkText(value)) };
   }
 
   private checkText(text: string): string {

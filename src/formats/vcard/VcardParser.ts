@@ -1,41 +1,60 @@
 import { getBOMEncoding, isomorphicDecode } from '@exodus/bytes/encoding.js';
 import { ChunkDecoder } from '../text/encodings';
-import { LineBuffer } from '../text/LineBuffer';
+import { LineUnfolder } from './LineUnfolder';
 import { Property, PropertyDecoder } from './PropertyDecoder';
 
 export interface Card {
+  /** Without VERSION and X-ABLabel, which say how to read the others. */
   properties: Property[];
+  /** Whether VERSION is 2.1. */
+  isLegacy: boolean;
+  labelProperties: { group: string; value: string }[];
+  /** The number of characters in the values. */
+  length: number;
   /** Null when the card was read to its END line. */
   damage: 'incomplete' | 'tooLarge' | null;
 }
 
 /** Bounds the memory for one card, and leaves room for a full-size camera photo. */
 const MAX_CARD_LENGTH = 24 * 1024 * 1024;
-/** Joined files can have a byte order mark, or no line break, before BEGIN. */
-const CARD_BOUNDARY =
-  /^[ \t]*(END: ?VCARD)?(?:\xef\xbb\xbf|\ufeff)?(BEGIN: ?VCARD)?\s*$/i;
-const QUOTED_PRINTABLE_HEAD = /^[^:]*[;=]QUOTED-PRINTABLE[;:]/i;
-/** Some writers end a value with a soft line break, so a line that starts like this is not its continuation. */
-const PROPERTY_START =
-  /^(\w+\.)?(BEGIN|END|N|FN|TEL|EMAIL|ADR|LABEL|ORG|TITLE|URL|NOTE|BDAY|PHOTO|CATEGORIES|NICKNAME|REV|UID|X-[A-Z-]+)[;:]/;
+const MAX_PROPERTY_COUNT = 50_000;
+/** Properties whose value some writers continue on the next line without a fold. */
+const MULTILINE_PROPERTY = /^(NOTE|LABEL|PHOTO|LOGO|SOUND|KEY|X-CUSTOM\d)$/;
+
+function addProperty(card: Card, property: Property): void {
+  const { head, value } = property;
+  const { properties } = card;
+  card.length += value.length;
+  if (card.length > MAX_CARD_LENGTH || properties.length > MAX_PROPERTY_COUNT) {
+    card.damage = 'tooLarge';
+  } else if (head === null) {
+    const previous = properties[properties.length - 1];
+    if (MULTILINE_PROPERTY.test(previous?.head?.name ?? '')) {
+      previous.value += `\n${value}`;
+    } else {
+      properties.push(property);
+    }
+  } else if (head.name === 'VERSION') {
+    card.isLegacy = value.trim() === '2.1';
+  } else if (head.name === 'X-ABLABEL' && head.group !== '') {
+    card.labelProperties.push({ group: head.group, value });
+  } else {
+    properties.push(property);
+  }
+}
 
 /**
  * Splits the bytes of a vCard 2.1, 3.0 or 4.0 file into cards. A fold can fall inside a character, so
  * lines are unfolded as byte strings and decoded afterwards. Only UTF-16 is decoded first.
  */
 export class VcardParser {
-  private readonly lineBuffer = new LineBuffer(MAX_CARD_LENGTH);
+  private readonly unfolder = new LineUnfolder(MAX_CARD_LENGTH * 2);
   private utf16Decoder: ChunkDecoder | null = null;
   private propertyDecoder: PropertyDecoder | null = null;
   private finishedCards: Card[] = [];
   private card: Card | null = null;
   /** The card whose AGENT property holds `card`. */
   private parentCard: Card | null = null;
-  private cardLength = 0;
-  /** The content line so far, without the "=" of a soft line break. */
-  private contentLine = '';
-  private isQuotedPrintable: boolean | null = null;
-  private hasSoftBreak = false;
 
   constructor(private readonly encoding: string) {}
 
@@ -53,95 +72,73 @@ export class VcardParser {
     }
     const text =
       this.utf16Decoder?.decodeChunk(bytes) ?? isomorphicDecode(bytes);
-    this.readLines(this.lineBuffer.takeLines(text));
+    this.readLines(this.unfolder.takeLines(text));
     return this.finishedCards.splice(0);
   }
 
   /** Returns the remaining cards at the end of the file. */
   parseRemainder(): Card[] {
     this.readLines(
-      this.lineBuffer.takeLastLines(this.utf16Decoder?.decodeRemainder() ?? ''),
+      this.unfolder.takeLastLines(this.utf16Decoder?.decodeRemainder() ?? ''),
     );
-    this.finishContentLine();
-    while (this.card) {
-      this.finishCard('incomplete');
-    }
+    this.abandonOpenCards();
     return this.finishedCards.splice(0);
   }
 
-  private readLines(text: string): void {
-    const lines = text.split('\n');
-    for (let index = 0; index < lines.length - 1; index += 1) {
-      const line = lines[index];
-      if (this.hasSoftBreak && !PROPERTY_START.test(line)) {
-        this.appendText(line);
-      } else if ((line[0] === ' ' || line[0] === '\t') && this.contentLine) {
-        this.appendText(line.slice(1));
-      } else if (line !== '') {
-        this.finishContentLine();
-        this.startContentLine(line);
+  private readLines(lines: string): void {
+    const properties = this.propertyDecoder?.decodeLines(lines) ?? [];
+    for (let index = 0; index < properties.length; index += 1) {
+      const property = properties[index];
+      const name = property.head?.name;
+      if (
+        (name === 'BEGIN' || name === 'END') &&
+        /^ ?VCARD/i.test(property.value)
+      ) {
+        this.readBoundary(name, property.value);
+      } else if (this.card) {
+        addProperty(this.card, property);
       }
     }
   }
 
-  private startContentLine(line: string): void {
-    const boundary = line.length < 40 ? CARD_BOUNDARY.exec(line) : null;
-    if (boundary === null) {
-      this.appendText(line);
-      return;
-    }
-    if (boundary[1]) {
+  private readBoundary(name: 'BEGIN' | 'END', value: string): void {
+    if (name === 'END') {
       this.finishCard(null);
     }
-    if (boundary[2]) {
+    // Joined files can lack the line break between two cards.
+    if (name === 'BEGIN' || /BEGIN:VCARD/i.test(value)) {
       this.startCard();
     }
   }
 
-  private appendText(text: string): void {
-    this.hasSoftBreak = false;
-    this.cardLength += text.length;
-    if (this.card === null || this.cardLength > MAX_CARD_LENGTH) {
-      return;
-    }
-    if (text[text.length - 1] === '=') {
-      this.isQuotedPrintable ??= QUOTED_PRINTABLE_HEAD.test(
-        this.contentLine + text,
-      );
-      this.hasSoftBreak = this.isQuotedPrintable;
-    }
-    this.contentLine += this.hasSoftBreak ? text.slice(0, -1) : text;
-  }
-
-  private finishContentLine(): void {
-    if (this.contentLine !== '' && this.card && this.propertyDecoder) {
-      this.card.properties.push(
-        this.propertyDecoder.decodeLine(this.contentLine),
-      );
-    }
-    this.contentLine = '';
-    this.isQuotedPrintable = null;
-    this.hasSoftBreak = false;
-  }
-
   private startCard(): void {
     const properties = this.card?.properties ?? [];
-    const isAgent = properties[properties.length - 1]?.head?.name === 'AGENT';
-    if (isAgent && this.parentCard === null) {
+    if (
+      properties[properties.length - 1]?.head?.name === 'AGENT' &&
+      this.parentCard === null
+    ) {
       this.parentCard = this.card;
     } else {
-      while (this.card) {
-        this.finishCard('incomplete');
-      }
+      this.abandonOpenCards();
     }
-    this.card = { properties: [], damage: null };
-    this.cardLength = 0;
+    this.card = {
+      properties: [],
+      isLegacy: false,
+      labelProperties: [],
+      length: 0,
+      damage: null,
+    };
+  }
+
+  private abandonOpenCards(): void {
+    while (this.card) {
+      this.finishCard('incomplete');
+    }
   }
 
   private finishCard(damage: Card['damage']): void {
     if (this.card) {
-      this.card.damage =
-        this.cardLength > MAX_CARD_LENGTH ? 'tooLarge' : damage;
+      this.card.damage ??= damage;
       this.finishedCards.push(this.card);
     }
     this.card = this.parentCard;

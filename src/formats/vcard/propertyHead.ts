@@ -1,14 +1,18 @@
+import { getTypeLabel } from './methodLabels';
+
 /** The part of a content line before its value. Cards repeat heads, so parsed ones are shared. */
 export interface PropertyHead {
   /** In upper case; empty without a group. */
   group: string;
   /** In upper case. */
   name: string;
-  /** The values of TYPE and the bare parameters of version 2.1, as written. */
-  types: string[];
+  /** The label that TYPE, or the bare parameters of version 2.1, express. */
+  typeLabel: string;
   /** The other parameters, by upper-case name. */
   parameters: Map<string, string>;
   transferEncoding: 'none' | 'quotedPrintable' | 'base64';
+  /** True for a quoted-printable value and for one with a CHARSET. */
+  hasOwnEncoding: boolean;
   /** 1 for the most preferred value; `Infinity` without a preference. */
   preference: number;
 }
@@ -22,8 +26,7 @@ const CARET_ESCAPES: Record<string, string> = { n: '\n', "'": '"', '^': '^' };
 export function findValueSeparator(line: string): number {
   const firstColonIndex = line.indexOf(':');
   let colonIndex = firstColonIndex;
-  let quoteIndex =
-    line.lastIndexOf('"', colonIndex) < 0 ? -1 : line.indexOf('"');
+  let quoteIndex = line.indexOf('"');
   while (quoteIndex >= 0 && quoteIndex < colonIndex) {
     const closingIndex = line.indexOf('"', quoteIndex + 1);
     if (closingIndex < 0) {
@@ -75,13 +78,16 @@ export function parsePropertyHead(text: string): PropertyHead | null {
       value.split(',').forEach(type => types.push(type.trim()));
     }
   }
+  const transferEncoding = getTransferEncoding(parameters.get('ENCODING'));
   const isPreferred = types.some(type => type.toUpperCase() === 'PREF');
   return {
     group: nameMatch[1]?.toUpperCase() ?? '',
     name: nameMatch[2].toUpperCase(),
-    types,
+    typeLabel: getTypeLabel(types),
     parameters,
-    transferEncoding: getTransferEncoding(parameters.get('ENCODING')),
+    transferEncoding,
+    hasOwnEncoding:
+      transferEncoding === 'quotedPrintable' || parameters.has('CHARSET'),
     preference: isPreferred ? 1 : Number(parameters.get('PREF')) || Infinity,
   };
 }

@@ -17,7 +17,6 @@ import {
   VALUE_PROPERTY,
 } from './kithbookProperties';
 import { unwrapAppleLabel } from './methodLabels';
-import type { Property } from './PropertyDecoder';
 import type { PropertyHead } from './propertyHead';
 import { readDetail } from './readDetail';
 import { MethodProperty, readMethods } from './readMethods';
@@ -25,20 +24,20 @@ import { readPhoto } from './readPhoto';
 import { splitValue, unescapeValue } from './valueText';
 import type { Card } from './VcardParser';
 
-/** Properties whose value some writers continue on the next line without a fold. */
-const MULTILINE_PROPERTY = /^(NOTE|LABEL|PHOTO|LOGO|SOUND|KEY|X-CUSTOM\d)$/;
-
 function readName(contact: ImportedContact, components: string[]): void {
-  const [familyName, givenName = '', middleName = ''] = components;
+  const familyName = components[0];
+  const givenName = components[1] ?? '';
   if (contact.familyName + contact.givenName !== '') {
     addDetail(contact, 'Other name', joinParts([givenName, familyName], ' '));
     return;
   }
   contact.familyName = familyName;
   contact.givenName = givenName;
-  contact.middleName = middleName;
-  addDetail(contact, 'Name prefix', components[3] ?? '');
-  addDetail(contact, 'Name suffix', joinParts(components.slice(4), ' '));
+  contact.middleName = components[2] ?? '';
+  if (components[3] || components[4] || components.length > 5) {
+    addDetail(contact, 'Name prefix', components[3]);
+    addDetail(contact, 'Name suffix', joinParts(components.slice(4), ' '));
+  }
 }
 
 /** Fills `key`, or keeps a second, different value as a detail. */
@@ -85,49 +84,29 @@ function normalizeUid(text: string): string {
   return text.toLowerCase().replace(/^urn:uuid:/, '');
 }
 
-/** Returns `properties` with each stray line that continues a multiline value joined to that value. */
-function joinStrayLines(properties: Property[]): Property[] {
-  const joinedProperties: Property[] = [];
-  for (const property of properties) {
-    const previous = joinedProperties[joinedProperties.length - 1];
-    if (!property.head && MULTILINE_PROPERTY.test(previous?.head?.name ?? '')) {
-      previous.value += `\n${property.value}`;
-    } else {
-      joinedProperties.push({ ...property });
-    }
+/** Returns the X-ABLabel of each property group. */
+function readCustomLabels({
+  labelProperties,
+  isLegacy,
+}: Card): Map<string, string> {
+  const labels = new Map<string, string>();
+  for (const { group, value } of labelProperties) {
+    labels.set(group, unwrapAppleLabel(unescapeValue(value, isLegacy)));
   }
-  return joinedProperties;
+  return labels;
 }
 
 /** Interprets the properties of `card`. */
 export function readCard(card: Card): ImportRecord {
-  let isLegacy = false;
-  let isGroup = false;
-  let hasStrayLines = false;
-  const customLabels = new Map<string, string>();
-  for (const { head, value } of card.properties) {
-    if (head === null) {
-      hasStrayLines = true;
-    } else if (head.name === 'VERSION') {
-      isLegacy = value.trim() === '2.1';
-    } else if (head.name === 'X-ABLABEL' && head.group !== '') {
-      const label = unwrapAppleLabel(unescapeValue(value, isLegacy));
-      customLabels.set(head.group, label);
-    } else if (
-      head.name === 'KIND' ||
-      head.name === 'X-ADDRESSBOOKSERVER-KIND'
-    ) {
-      isGroup = value.trim().toLowerCase() === 'group';
-    }
-  }
-
+  const { properties, isLegacy } = card;
+  const customLabels = readCustomLabels(card);
   const contact = createImportedContact();
   const methodProperties: MethodProperty[] = [];
   const memberUids: string[] = [];
   let fullName = '';
-  for (const { head, value } of hasStrayLines
-    ? joinStrayLines(card.properties)
-    : card.properties) {
+  let isGroup = false;
+  for (let index = 0; index < properties.length; index += 1) {
+    const { head, value } = properties[index];
     if (head === null) {
       addDetail(contact, '', value);
       continue;
@@ -144,7 +123,6 @@ export function readCard(card: Card): ImportRecord {
           customLabel: customLabels.get(head.group),
         });
         break;
-      case 'VERSION':
       case FIELD_PROPERTY:
         break;
       case 'N':
@@ -154,9 +132,11 @@ export function readCard(card: Card): ImportRecord {
         fullName ||= unescapeValue(value, isLegacy);
         break;
       case 'ORG': {
-        const [company, ...departments] = splitValue(value, ';', isLegacy);
-        setSingleValue(contact, 'company', company);
-        addDetail(contact, 'Department', joinParts(departments, ', '));
+        const units = splitValue(value, ';', isLegacy);
+        setSingleValue(contact, 'company', units[0]);
+        if (units.length > 1) {
+          addDetail(contact, 'Department', joinParts(units.slice(1), ', '));
+        }
         break;
       }
       case 'TITLE':
@@ -178,6 +158,10 @@ export function readCard(card: Card): ImportRecord {
         break;
       case 'UID':
         contact.uid = normalizeUid(unescapeValue(value, isLegacy));
+        break;
+      case 'KIND':
+      case 'X-ADDRESSBOOKSERVER-KIND':
+        isGroup = value.trim().toLowerCase() === 'group';
         break;
       case 'MEMBER':
       case 'X-ADDRESSBOOKSERVER-MEMBER':

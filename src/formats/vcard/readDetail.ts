@@ -3,13 +3,13 @@ import capitalize from 'lodash/capitalize';
 import { joinParts } from '../../domain/text';
 import { addDetail, formatDateWithoutYear } from '../records/addValues';
 import type { ImportedContact } from '../records/ImportRecord';
-import { getTypeLabel } from './methodLabels';
+
 import type { PropertyHead } from './propertyHead';
 import { splitValue } from './valueText';
 
 /** Bookkeeping of the program that wrote the card. */
 const IGNORED_PROPERTY =
-  /^(VERSION|PRODID|REV|CREATED|CLASS|PROFILE|MAILER|CLIENTPIDMAP|KIND|X-ADDRESSBOOKSERVER-KIND|X-AB(LABEL|ADR|UID|SHOWAS)|X-IMAGE(TYPE|HASH)|X-MS-OL-.*|X-MS-CARDPICTURE|X-MOZILLA-HTML|X-COUCHDB-.*|X-IRMC-LUID|X-SHARED-PHOTO-DISPLAY-PREF|X-ADDRESSING-GRAMMAR|X-APPLE-(LIKENESS|SUBADMIN|SUBLOC).*|VND-63-.*)$/;
+  /^(PRODID|REV|CREATED|CLASS|PROFILE|MAILER|CLIENTPIDMAP|X-AB(ADR|UID|SHOWAS)|X-IMAGE(TYPE|HASH)|X-MS-OL-.*|X-MS-CARDPICTURE|X-MOZILLA-HTML|X-COUCHDB-.*|X-IRMC-LUID|X-SHARED-PHOTO-DISPLAY-PREF|X-ADDRESSING-GRAMMAR|X-APPLE-(LIKENESS|SUBADMIN|SUBLOC).*|VND-63-.*)$/;
 
 const DETAIL_LABELS = new Map([
   ['IMPP', 'Instant messaging'],
@@ -34,11 +34,11 @@ function formatName(name: string): string {
   return capitalize(name.replace(/[-_]/g, ' '));
 }
 
-function getDetailLabel({ name, types }: PropertyHead): string {
+function getDetailLabel({ name, typeLabel }: PropertyHead): string {
   const label =
     DETAIL_LABELS.get(name) ??
     formatName(name.replace(/^X-(MS-|EVOLUTION-|KADDRESSBOOK-X-)?/, ''));
-  const typeLabel = getTypeLabel(types);
+
   return typeLabel === '' ? label : `${label} (${typeLabel})`;
 }
 

@@ -6,7 +6,7 @@ import {
 import { joinParts } from '../../domain/text';
 import { addMethod } from '../records/addValues';
 import type { ImportedContact } from '../records/ImportRecord';
-import { getTypeLabel } from './methodLabels';
+
 import type { PropertyHead } from './propertyHead';
 import { splitValue, unescapeValue } from './valueText';
 
@@ -31,7 +31,9 @@ function readAddress(
   isLegacy: boolean,
 ): void {
   const components = splitValue(value, ';', isLegacy);
-  const [postBox, extended = '', street = ''] = components;
+  const postBox = components[0];
+  const extended = components[1] ?? '';
+  const street = components[2] ?? '';
   const formattedAddress = head.parameters.get('LABEL');
   // An unquoted LABEL parameter that contains a colon runs on into the first component.
   const isLabelRemainder =
@@ -55,18 +57,17 @@ function readAddress(
 function readMethod(property: MethodProperty, isLegacy: boolean) {
   const { head, value, customLabel } = property;
   const method = createMethodContent(KINDS_BY_PROPERTY[head.name]);
-  method.label = customLabel ?? getTypeLabel(head.types);
+  method.label = customLabel ?? head.typeLabel;
   if (head.name === 'ADR') {
     readAddress(method, property, isLegacy);
   } else if (head.name === 'LABEL') {
     method.street = unescapeValue(value, isLegacy);
-  } else if (head.name === 'URL') {
-    method.value = unescapeValue(value, isLegacy);
   } else {
-    method.value = unescapeValue(value, isLegacy).replace(
-      /^(tel|mailto):/i,
-      '',
-    );
+    const text = unescapeValue(value, isLegacy);
+    method.value =
+      head.name !== 'URL' && text.includes(':')
+        ? text.replace(/^(tel|mailto):/i, '')
+        : text;
   }
   return method;
 }
@@ -88,26 +89,26 @@ export function readMethods(
   isLegacy: boolean,
 ): void {
   const formattedAddresses: MethodContent[] = [];
-  const bestPreferences = new Map<string, number>();
-  for (const { head } of properties) {
-    if (head.preference < (bestPreferences.get(head.name) ?? Infinity)) {
-      bestPreferences.set(head.name, head.preference);
+  const bestPreferences: Record<string, number | undefined> = {};
+  for (let index = 0; index < properties.length; index += 1) {
+    const { name, preference } = properties[index].head;
+    if (preference < (bestPreferences[name] ?? Infinity)) {
+      bestPreferences[name] = preference;
     }
   }
-  for (const property of properties) {
-    const { name, preference } = property.head;
-    const method = readMethod(property, isLegacy);
-    method.preferred = preference === bestPreferences.get(name);
+  for (let index = 0; index < properties.length; index += 1) {
+    const { name, preference } = properties[index].head;
+    const method = readMethod(properties[index], isLegacy);
+    method.preferred = preference === bestPreferences[name];
     if (name === 'LABEL') {
       formattedAddresses.push(method);
     } else {
       addMethod(contact, method);
     }
   }
-  formattedAddresses
-    .filter(
-      formatted =>
-        !contact.methods.some(method => isSameAddress(method, formatted)),
-    )
-    .forEach(formatted => addMethod(contact, formatted));
+  for (const formatted of formattedAddresses) {
+    if (!contact.methods.some(method => isSameAddress(method, formatted))) {
+      addMethod(contact, formatted);
+    }
+  }
 }

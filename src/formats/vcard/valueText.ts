@@ -27,16 +27,30 @@ export function decodeQuotedPrintable(text: string): string {
   );
 }
 
+/** `text` has no escaped backslash, so each kind of escape can be replaced on its own. */
+function unescapeSeparators(text: string): string {
+  const plainText = text
+    .replaceAll('\\n', '\n')
+    .replaceAll('\\,', ',')
+    .replaceAll('\\;', ';');
+  return plainText.includes('\\')
+    ? plainText.replaceAll('\\N', '\n').replace(/\\([:"])/g, '$1')
+    : plainText;
+}
+
 /** Removes the escapes of `value`. In version 2.1 (`isLegacy`), `\n` and `\\` are literal text. */
 export function unescapeValue(value: string, isLegacy: boolean): string {
   if (!value.includes('\\')) {
     return value.trim();
   }
-  return value
-    .replace(isLegacy ? /\\([,;:])/g : /\\([\\,;:"nN])/g, (_, character) =>
-      character === 'n' || character === 'N' ? '\n' : character,
-    )
-    .trim();
+  if (isLegacy) {
+    return value.replace(/\\([,;:])/g, '$1').trim();
+  }
+  return (
+    value.includes('\\\\')
+      ? value.split('\\\\').map(unescapeSeparators).join('\\')
+      : unescapeSeparators(value)
+  ).trim();
 }
 
 /** Splits `value` at each unescaped `separator`, then unescapes the components. */
@@ -46,7 +60,12 @@ export function splitValue(
   isLegacy: boolean,
 ): string[] {
   if (!value.includes('\\')) {
-    return value.split(separator).map(component => component.trim());
+    const parts = value.split(separator);
+    const isPadded =
+      value.includes(` ${separator}`) ||
+      value.includes(`${separator} `) ||
+      value.trim() !== value;
+    return isPadded ? parts.map(part => part.trim()) : parts;
   }
   const components: string[] = [];
   let startIndex = 0;
