@@ -1,33 +1,45 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  CommonActions,
+  NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useDialogs } from '../components/ui';
+import { ConfirmOptions, useDialogs } from '../components/ui';
+
+export const DISCARD_QUESTION: ConfirmOptions = {
+  title: 'Discard your changes?',
+  message: 'What you entered hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 /**
  * While `hasChanges`, asks before Cancel, the back gesture or the back button closes the route.
- * Returns a function that closes the route without asking, for use after a save.
+ * Returns a function that closes the route without asking, for use after a save. Its `action` defaults to going back.
  */
-export function useDiscardConfirmation(hasChanges: boolean): () => void {
+export function useDiscardConfirmation(
+  hasChanges: boolean,
+  onDiscard?: () => void,
+): (action?: NavigationAction) => void {
   const navigation = useNavigation();
   const { confirm } = useDialogs();
-  const [isClosing, setIsClosing] = useState(false);
+  const [closingAction, setClosingAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasChanges && !isClosing, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  usePreventRemove(hasChanges && !closingAction, async ({ data }) => {
+    if (await confirm(DISCARD_QUESTION)) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });
 
   useEffect(() => {
-    if (isClosing) {
-      navigation.goBack();
+    if (closingAction) {
+      navigation.dispatch(closingAction);
     }
-  }, [isClosing, navigation]);
+  }, [closingAction, navigation]);
 
-  return () => setIsClosing(true);
+  return (action = CommonActions.goBack()) =>
+    setClosingAction(firstAction => firstAction ?? action);
 }

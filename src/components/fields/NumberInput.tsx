@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { validateCustomValue } from '../../domain/contactValidation';
 import type { CustomValue } from '../../domain/customField';
 import { formatNumber, Locale, parseNumber } from '../../domain/locale';
 import { isBlank } from '../../domain/text';
-import { IconButton, TextField } from '../ui';
+import { createThemedStyles } from '../../theme';
+import { FieldError, IconButton, Input, Text } from '../ui';
 import type { CustomValueInputProps } from './CustomValueInputProps';
 
 function parseEntry(text: string, locale: Locale): CustomValue | null {
@@ -24,6 +26,7 @@ export function NumberInput({
   onChange,
   error,
 }: CustomValueInputProps) {
+  const styles = useStyles();
   const { locale } = useServices().adapters;
   const [typedText, setTypedText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
@@ -32,6 +35,8 @@ export function NumberInput({
     parseEntry(typedText, locale) === value
       ? typedText
       : formatEntry(value, locale);
+  const message =
+    error ?? (isFocused ? null : validateCustomValue(field, value, locale));
 
   function changeText(newText: string) {
     setTypedText(newText);
@@ -39,18 +44,27 @@ export function NumberInput({
   }
 
   return (
-    <TextField
-      label={field.name}
-      value={text}
-      inputMode="decimal"
-      error={
-        error ?? (isFocused ? null : validateCustomValue(field, value, locale))
-      }
-      onChangeText={changeText}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
-      trailing={
-        // The decimal keypad of iOS has no minus key.
+    <View>
+      <View style={styles.row}>
+        <Text
+          aria-hidden
+          color={message ? 'danger' : 'muted'}
+          style={styles.name}
+        >
+          {field.name}
+        </Text>
+        <Input
+          aria-label={field.name}
+          accessibilityHint={message ?? undefined}
+          value={text}
+          placeholder="Add number"
+          inputMode="decimal"
+          onChangeText={changeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+        />
+        {/* The decimal keypad of iOS has no minus key. */}
         <IconButton
           icon="plus-minus-variant"
           iconSize={20}
@@ -61,7 +75,21 @@ export function NumberInput({
             changeText(text.startsWith('-') ? text.slice(1) : `-${text}`)
           }
         />
-      }
-    />
+      </View>
+      <FieldError message={message} />
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ sizes, spacing, typography }) => ({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: sizes.rowPadding,
+    paddingRight: spacing.xs,
+  },
+  name: { maxWidth: '50%', paddingVertical: spacing.sm },
+  input: { flex: 1, textAlign: 'right', fontSize: typography.body.fontSize },
+}));

@@ -49,9 +49,9 @@ export function CardBody({
       {conflictCount > 0 && (
         <Banner
           tone="warning"
-          icon="source-branch-sync"
+          icon="devices"
           title={`${formatCount(conflictCount, locale, 'edit')} overwritten`}
-          message="This contact was changed on two devices."
+          message="Changed on two devices"
           action={{
             label: 'Review',
             onPress: () => navigation.navigate('Conflicts', { contactId }),

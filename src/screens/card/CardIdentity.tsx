@@ -11,6 +11,9 @@ import { createThemedStyles } from '../../theme';
 import { setMemberships } from '../../usecases/groups/SetMembershipsUseCase';
 import { useCopyProps } from './useCopyProps';
 
+/** A longer name is set in smaller type. */
+const MAX_TITLE_LENGTH = 32;
+
 interface CardIdentityProps {
   contact: Contact;
   groups: Group[];
@@ -32,7 +35,11 @@ export function CardIdentity({ contact, groups }: CardIdentityProps) {
     <View style={styles.identity}>
       <ContactAvatar contact={contact} size={72} />
       <View style={styles.texts}>
-        <Text role="heading" variant="title" {...useCopyProps(displayName)}>
+        <Text
+          role="heading"
+          variant={displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          {...useCopyProps(displayName)}
+        >
           {displayName}
         </Text>
         {job !== '' && (

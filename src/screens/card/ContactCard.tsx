@@ -84,7 +84,7 @@ export function ContactCard({
                   <EmptyState
                     icon="account-off-outline"
                     title="This contact was deleted"
-                    message="Deleted contacts can be restored for 30 days."
+                    message="It can be restored for 30 days."
                     action={{
                       label: 'Open Recently deleted',
                       onPress: () =>

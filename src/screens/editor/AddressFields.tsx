@@ -1,10 +1,17 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, TextField, TextFieldProps } from '../../components/ui';
 import type { MethodContent } from '../../domain/method';
 import { useFocusChain } from './useFocusChain';
 
-const CHAINED_KEYS = ['city', 'region', 'postcode', 'country'] as const;
-type ChainedKey = (typeof CHAINED_KEYS)[number];
+const KEYS = [
+  'firstLine',
+  'otherLines',
+  'city',
+  'region',
+  'postcode',
+  'country',
+] as const;
 
 interface AddressFieldsProps {
   address: MethodContent;
@@ -12,29 +19,40 @@ interface AddressFieldsProps {
   onChange: (changes: Partial<MethodContent>) => void;
 }
 
+function joinStreet(firstLine: string, otherLines: string): string {
+  return otherLines === '' ? firstLine : `${firstLine}\n${otherLines}`;
+}
+
 export function AddressFields({
   address,
   shouldAutoFocus,
   onChange,
 }: AddressFieldsProps) {
-  const getChainProps = useFocusChain(CHAINED_KEYS);
+  const getChainProps = useFocusChain(KEYS);
+  const [firstLine, ...remainingLines] = address.street.split('\n');
+  const otherLines = remainingLines.join('\n');
+  // An imported street can have more than two lines.
+  const [hasManyLines] = useState(remainingLines.length > 1);
 
-  function getFieldProps(key: ChainedKey | 'street'): Partial<TextFieldProps> {
+  function getFieldProps(key: (typeof KEYS)[number]): Partial<TextFieldProps> {
     return {
-      value: address[key],
+      ...getChainProps(key),
       autoCapitalize: key === 'postcode' ? 'characters' : 'words',
       autoCorrect: false,
       autoComplete: 'off',
-      onChangeText: text => onChange({ [key]: text }),
     };
   }
 
-  function renderField(key: ChainedKey, label: string) {
+  function renderField(
+    key: 'city' | 'region' | 'postcode' | 'country',
+    label: string,
+  ) {
     return (
       <TextField
-        {...getChainProps(key)}
         {...getFieldProps(key)}
         label={label}
+        value={address[key]}
+        onChangeText={text => onChange({ [key]: text })}
         style={styles.half}
       />
     );
@@ -43,10 +61,21 @@ export function AddressFields({
   return (
     <>
       <TextField
-        {...getFieldProps('street')}
+        {...getFieldProps('firstLine')}
         label="Street"
-        multiline
+        value={firstLine}
         autoFocus={shouldAutoFocus}
+        onChangeText={text =>
+          onChange({ street: joinStreet(text, otherLines) })
+        }
+      />
+      <Divider />
+      <TextField
+        {...getFieldProps('otherLines')}
+        label="Apartment, suite or floor"
+        value={otherLines}
+        multiline={hasManyLines}
+        onChangeText={text => onChange({ street: joinStreet(firstLine, text) })}
       />
       <Divider />
       <View style={styles.pair}>

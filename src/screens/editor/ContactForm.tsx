@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { Banner, Button, Screen } from '../../components/ui';
+import { Banner, Button, Screen, useDialogs } from '../../components/ui';
 import type { ListSchema } from '../../domain/list';
 import { METHOD_KINDS } from '../../domain/method';
+import { DISCARD_QUESTION } from '../../hooks/useDiscardConfirmation';
 import type { OpenedEdit } from '../../usecases/contacts/DraftUseCases';
 import { CustomFieldsSection } from './CustomFieldsSection';
 import { ErrorAnchor, FirstErrorContext } from './ErrorAnchor';
@@ -11,10 +11,9 @@ import { MethodSection } from './MethodSection';
 import { NameSection } from './NameSection';
 import { NotesField } from './notes/NotesField';
 import { useNotesEditor } from './notes/useNotesEditor';
-import { useDiscardGuard } from './useDiscardGuard';
 import { useDraft } from './useDraft';
+import { useEditorExit } from './useEditorExit';
 import { usePhotoPicker } from './usePhotoPicker';
-import { useSave } from './useSave';
 
 interface ContactFormProps {
   title: string;
@@ -31,6 +30,7 @@ export function ContactForm({
   onRestart,
 }: ContactFormProps) {
   const navigation = useNavigation();
+  const { confirm } = useDialogs();
   const controller = useDraft(openedEdit.edit);
   const { edit, changeDraft } = controller;
   const { draft } = edit;
@@ -40,14 +40,19 @@ export function ContactForm({
   const photoPicker = usePhotoPicker(photoRef =>
     changeDraft(() => ({ photoRef })),
   );
-  const { save, isSaving, saveError, errors, firstError } = useSave(
+  const { save, isSaving, saveError, errors, firstError } = useEditorExit(
     controller,
     schema.customFields,
     () => Promise.all([notesEditor.flushChanges(), photoPicker.waitForPhoto()]),
   );
-  const confirmDiscard = useDiscardGuard(controller);
-  const [isNoticeVisible, setIsNoticeVisible] = useState(openedEdit.isRestored);
   const wasRefused = firstError !== null;
+
+  async function startOver() {
+    if (await confirm(DISCARD_QUESTION)) {
+      controller.closeDraft();
+      onRestart();
+    }
+  }
 
   return (
     <Screen
@@ -63,20 +68,16 @@ export function ContactForm({
         )
       }
     >
-      {isNoticeVisible && (
+      {openedEdit.isRestored && (
         <Banner
           icon="history"
-          message="Your unsaved changes are back."
-          action={{
-            label: 'Start over',
-            onPress: async () => (await confirmDiscard()) && onRestart(),
-          }}
-          onDismiss={() => setIsNoticeVisible(false)}
+          title="Draft restored"
+          action={{ label: 'Start over', onPress: startOver }}
         />
       )}
       <FirstErrorContext value={firstError}>
         <NameSection
-          draft={draft}
+          edit={edit}
           changeDraft={changeDraft}
           photoPicker={photoPicker}
           error={wasRefused ? errors.name : undefined}

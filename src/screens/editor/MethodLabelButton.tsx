@@ -91,7 +91,7 @@ export function MethodLabelButton({
 const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   button: {
     minWidth: 88,
-    maxWidth: '36%',
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,8 +12,9 @@ const INPUT_PROPS_BY_KIND = {
   url: { inputMode: 'url', placeholder: 'example.com' },
 } satisfies Record<string, InputProps>;
 
-/** In a narrower window, measured in unscaled text, the value gets a line of its own. */
+/** The value gets a line of its own in a narrower window, measured in unscaled text, or beside a longer label. */
 const MIN_INLINE_WINDOW_WIDTH = 330;
+const MAX_INLINE_LABEL_LENGTH = 9;
 
 interface MethodRowProps {
   method: MethodContent;
@@ -43,7 +44,9 @@ export function MethodRow({
   const [isFocused, setIsFocused] = useState(false);
   const { kind, preferred } = method;
   const visibleError = wasRefused || !isFocused ? error : undefined;
-  const isInline = width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
+  const isInline =
+    width / fontScale >= MIN_INLINE_WINDOW_WIDTH &&
+    method.label.length <= MAX_INLINE_LABEL_LENGTH;
   const input = kind !== 'address' && (
     <Input
       {...INPUT_PROPS_BY_KIND[kind]}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Section, TextField } from '../../components/ui';
-import { ContactDraft, NAME_KEYS, NameKey } from '../../domain/contactEdit';
+import { ContactEdit, NAME_KEYS, NameKey } from '../../domain/contactEdit';
 import { createThemedStyles } from '../../theme';
 import { ErrorAnchor } from './ErrorAnchor';
 import { PhotoButton } from './PhotoButton';
@@ -9,7 +9,7 @@ import { useFocusChain } from './useFocusChain';
 import type { PhotoPickerController } from './usePhotoPicker';
 
 interface NameSectionProps {
-  draft: ContactDraft;
+  edit: ContactEdit;
   changeDraft: ChangeDraft;
   photoPicker: PhotoPickerController;
   error: string | undefined;
@@ -18,7 +18,7 @@ interface NameSectionProps {
 
 /** The photo, the name parts, the company and the title. */
 export function NameSection({
-  draft,
+  edit,
   changeDraft,
   photoPicker,
   error,
@@ -32,7 +32,7 @@ export function NameSection({
       <TextField
         {...getChainProps(key)}
         label={label}
-        value={draft[key]}
+        value={edit.draft[key]}
         autoFocus={shouldAutoFocus && key === 'givenName'}
         autoCapitalize="words"
         autoCorrect={false}
@@ -48,7 +48,7 @@ export function NameSection({
       <ErrorAnchor errorKey="name">
         <View style={styles.identity}>
           <PhotoButton
-            draft={draft}
+            edit={edit}
             picker={photoPicker}
             onRemove={() => changeDraft(() => ({ photoRef: null }))}
           />

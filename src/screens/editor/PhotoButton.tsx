@@ -6,18 +6,20 @@ import {
   Touchable,
   useOverlay,
 } from '../../components/ui';
-import type { ContactDraft } from '../../domain/contactEdit';
+import { formatDisplayName } from '../../domain/contact';
+import type { ContactEdit } from '../../domain/contactEdit';
 import { createThemedStyles } from '../../theme';
 import type { PhotoPickerController } from './usePhotoPicker';
 
 interface PhotoButtonProps {
-  draft: ContactDraft;
+  edit: ContactEdit;
   picker: PhotoPickerController;
   onRemove: () => void;
 }
 
-export function PhotoButton({ draft, picker, onRemove }: PhotoButtonProps) {
+export function PhotoButton({ edit, picker, onRemove }: PhotoButtonProps) {
   const styles = useStyles();
+  const { draft, original } = edit;
   const menu = useOverlay();
   const hasPhoto = draft.photoRef !== null;
   const label = hasPhoto ? 'Change photo' : 'Add photo';
@@ -49,7 +51,11 @@ export function PhotoButton({ draft, picker, onRemove }: PhotoButtonProps) {
         style={styles.button}
         {...menu.triggerProps}
       >
-        <ContactAvatar contact={draft} size={72} />
+        <ContactAvatar
+          contact={draft}
+          tintKey={original ? formatDisplayName(original) : ''}
+          size={72}
+        />
         <Text
           variant="caption"
           weight="medium"

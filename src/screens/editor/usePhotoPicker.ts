@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useDialogs, useToast } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
+import { isDiskFullError, UserError } from '../../domain/errors';
 import type { PhotoOrigin } from '../../platform/PhotoPicker';
 
 const ORIGIN_TEXTS = {
@@ -17,6 +18,8 @@ const ORIGIN_TEXTS = {
     unavailableMessage: 'Couldn’t open your photos. Please try again.',
   },
 };
+
+const UNREADABLE_PHOTO_MESSAGE = 'Couldn’t read this photo. Choose another.';
 
 export interface PhotoPickerController {
   /** True while a picked photo is downscaled and stored. */
@@ -37,7 +40,10 @@ export function usePhotoPicker(
 
   async function storePhoto(source: string): Promise<void> {
     setIsStoring(true);
-    await photos.addImage(source).then(onPicked, error => showError(error));
+    await photos.addImage(source).then(onPicked, error => {
+      const isExplained = error instanceof UserError || isDiskFullError(error);
+      showError(isExplained ? error : UNREADABLE_PHOTO_MESSAGE);
+    });
     setIsStoring(false);
   }
 

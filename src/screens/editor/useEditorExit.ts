@@ -1,9 +1,11 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { NavigationAction, StackActions } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
+import { hasChanges } from '../../domain/contactEdit';
 import type { CustomField } from '../../domain/customField';
 import { describeError } from '../../domain/errors';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useWidthClass } from '../../hooks/useWidthClass';
 import {
   getContactErrors,
@@ -11,15 +13,21 @@ import {
 } from '../../usecases/contacts/SaveContactUseCase';
 import type { DraftController } from './useDraft';
 
-/** Validates and saves the draft, then leaves the editor. `waitForInput` settles input that is on its way. */
-export function useSave(
+/**
+ * Owns both ways out of the editor: Save, and discarding after a confirmation.
+ * `waitForInput` settles input that has not reached the draft yet.
+ */
+export function useEditorExit(
   controller: DraftController,
   customFields: CustomField[],
   waitForInput: () => Promise<unknown>,
 ) {
   const services = useServices();
   const { locale } = services.adapters;
-  const navigation = useNavigation();
+  const closeEditor = useDiscardConfirmation(
+    hasChanges(controller.edit),
+    controller.closeDraft,
+  );
   const isPhone = useWidthClass() === 'phone';
   const [isSaving, setIsSaving] = useState(false);
   // A second press can arrive before the render that shows the first.
@@ -27,13 +35,13 @@ export function useSave(
   const [saveError, setSaveError] = useState<string | null>(null);
   const [firstError, setFirstError] = useState<{ key: string } | null>(null);
 
-  function showNewContact(listId: string, contactId: string): void {
-    const params = { listId, contactId };
-    navigation.dispatch(
-      isPhone
-        ? StackActions.replace('ContactCard', params)
-        : StackActions.popTo('Table', params),
-    );
+  function createShowCardAction(
+    listId: string,
+    contactId: string,
+  ): NavigationAction {
+    return isPhone
+      ? StackActions.replace('ContactCard', { listId, contactId })
+      : StackActions.popTo('Table', { listId, contactId });
   }
 
   async function saveValidEdit(): Promise<void> {
@@ -46,11 +54,9 @@ export function useSave(
     }
     const contactId = await saveContact(services, edit);
     controller.closeDraft();
-    if (edit.original) {
-      navigation.goBack();
-    } else {
-      showNewContact(edit.listId, contactId);
-    }
+    closeEditor(
+      edit.original ? undefined : createShowCardAction(edit.listId, contactId),
+    );
   }
 
   async function save(): Promise<void> {
