@@ -31,7 +31,9 @@ function normalizeValue(method: MethodContent): string {
         .replace(/^https?:\/\/|\/$/gi, '')
         .replace(/^[^/]+/, host => host.toLowerCase());
     case 'address':
-      return foldText(value).replace(/[\s.,]+/g, ' ');
+      return foldText(value)
+        .replace(/[\s.,]+/g, ' ')
+        .trim();
   }
 }
 

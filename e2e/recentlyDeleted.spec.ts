@@ -1,0 +1,66 @@
+import {
+  addContacts,
+  createList,
+  expect,
+  expectRows,
+  getRowButton,
+  runTableAction,
+  test,
+} from './support';
+
+test.use({ widthClass: 'desktop' });
+
+test.beforeEach(async ({ page }) => {
+  const listId = await createList(page);
+  await page.evaluate(
+    id =>
+      window.kithbookDev.services.records.write([
+        {
+          type: 'group',
+          id: 'clients',
+          payload: { listId: id, name: 'Clients' },
+        },
+      ]),
+    listId,
+  );
+  await addContacts(page, listId, [
+    { givenName: 'Priya', familyName: 'Anand', groupIds: ['clients'] },
+    { givenName: 'Marcus', familyName: 'Bell' },
+  ]);
+  await getRowButton(page, 'Priya Anand').click();
+  await page.getByRole('button', { name: 'Contact actions' }).click();
+  await page.getByRole('menuitem', { name: 'Delete contact' }).click();
+  await expectRows(page, ['Marcus Bell']);
+  await runTableAction(page, 'Recently deleted');
+});
+
+test('Acceptance 8: a restored contact returns with its group memberships', async ({
+  page,
+}) => {
+  await expect(page.getByText(/\d{4} · 30 days left/)).toBeVisible();
+  await page.getByRole('button', { name: 'Restore Priya Anand' }).click();
+  await page.getByRole('button', { name: 'Back to contacts' }).click();
+  await page.getByRole('button', { name: 'Group: All' }).click();
+  await page.getByRole('menuitem', { name: 'Clients' }).click();
+  await expectRows(page, ['Priya Anand']);
+});
+
+test('a contact is deleted permanently after a confirmation', async ({
+  page,
+}) => {
+  await page
+    .getByRole('button', { name: 'Delete Priya Anand permanently' })
+    .click();
+  await page.getByRole('button', { name: 'Delete permanently' }).click();
+  await expect(page.getByText('Nothing deleted lately')).toBeVisible();
+});
+
+test('emptying Recently deleted keeps the other contacts', async ({ page }) => {
+  await page
+    .getByRole('button', { name: 'Actions for all deleted contacts' })
+    .click();
+  await page.getByRole('menuitem', { name: 'Delete all permanently' }).click();
+  await page.getByRole('button', { name: 'Delete permanently' }).click();
+  await page.getByRole('button', { name: 'Back to contacts' }).click();
+  await expectRows(page, ['Marcus Bell']);
+});
