@@ -68,11 +68,11 @@ function findPendingRecords({ devices }: FinalState): string[] {
   );
 }
 
-/** Returns the versions that a conflict has held, whether or not it has been dismissed since. */
+/** Returns the versions that the server has put in a conflict, dismissed or not. */
 export function getLosers(history: VersionHistory): Version[] {
   const versionIds = history
     .getAllVersions()
-    .filter(version => version.type === 'conflict' && version.payload)
+    .filter(version => version.type === 'conflict' && version.origin === null)
     .map(({ payload }) => {
       const loser = payload as PayloadOf<'conflict'>;
       const key = { type: loser.recordType, id: loser.recordId };

@@ -1,4 +1,10 @@
 import chunk from 'lodash/chunk';
+import type { SqlExecutor } from '../../database/Database';
+import {
+  getStoredEdits,
+  removeStoredEdit,
+} from '../../repositories/DraftRepository';
+import { findTombstones } from '../../repositories/sync/EnvelopeRepository';
 import {
   findChildrenOfTombstones,
   findTombstonesWithChildren,
@@ -12,6 +18,15 @@ import type { Services } from '../../services/Services';
 import { purgeInBatches } from './purgeInBatches';
 
 const OWNER_BATCH_SIZE = 200;
+
+async function removeDraftsOfPurgedLists(sql: SqlExecutor): Promise<void> {
+  for (const edit of await getStoredEdits(sql)) {
+    const listKey = { type: 'contact_list', id: edit.listId };
+    if ((await findTombstones(sql, [listKey])).length > 0) {
+      await removeStoredEdit(sql, edit);
+    }
+  }
+}
 
 /**
  * Tombstones the records that belong to a tombstoned list or contact. A signed-in device waits until
@@ -45,6 +60,7 @@ export async function purgeOrphans(
   await purgeInBatches(services, (sql, limit) =>
     findUnindexedOrphans(sql, includesPending, limit),
   );
+  await database.runTransaction(removeDraftsOfPurgedLists);
   // A pending tombstone sets the flag again when a pull returns it.
   await setSyncValue(database, 'hasOrphans', false);
 }
