@@ -7,6 +7,7 @@ import { ShortcutHandler } from './screens/shortcuts/ShortcutHandler';
 import { StartupScreen } from './screens/startup/StartupScreen';
 import { openServices } from './services/Services';
 import { openStore } from './store/openStore';
+import { removeExportFiles } from './usecases/export/exportFiles';
 
 interface KithbookAppProps {
   adapters: PlatformAdapters;
@@ -16,6 +17,8 @@ interface KithbookAppProps {
 
 async function openRuntime(adapters: PlatformAdapters): Promise<AppRuntime> {
   const services = await openServices(adapters);
+  // After a failure, the next export removes the files.
+  removeExportFiles(adapters.files).catch(() => undefined);
   return { services, store: await openStore(services.database) };
 }
 

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { WidthClass } from '../domain/layout';
 
 type ListParams = { listId: string };
 
@@ -17,7 +18,8 @@ export type RouteParams = {
   Groups: ListParams;
   /** Without `listId` it imports into a new list. */
   Import: { listId?: string };
-  Export: ListParams;
+  /** `format` preselects the archive. `widthClass` names the column layout that the table shows. */
+  Export: ListParams & { format?: 'archive'; widthClass?: WidthClass };
   Labels: ListParams;
   Duplicates: ListParams;
   Merge: ListParams & { contactIds: [string, string] };

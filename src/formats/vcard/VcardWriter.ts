@@ -7,7 +7,13 @@ import { extractPlainText } from '../notes/plainText';
 import { BIRTHDAY_FIELD, formatDateWithoutYear } from '../records/addValues';
 import { getGroupNames, hasFormatting } from '../records/exportValues';
 import { formatFieldText } from '../records/fieldText';
-import { escapeText, escapeUri, foldAsciiLine, foldLine } from './contentLines';
+import {
+  escapeComponent,
+  escapeText,
+  escapeUri,
+  foldAsciiLine,
+  foldLine,
+} from './contentLines';
 import {
   FIELD_PROPERTY,
   FIELD_TYPE_PARAMETER,
@@ -34,7 +40,7 @@ function formatMethodValue(method: MethodContent): string {
   if (method.kind === 'address') {
     const { street, city, region, postcode, country } = method;
     const components = [street, city, region, postcode, country];
-    return `;;${components.map(escapeText).join(';')}`;
+    return `;;${components.map(escapeComponent).join(';')}`;
   }
   return (method.kind === 'url' ? escapeUri : escapeText)(method.value);
 }
@@ -65,11 +71,11 @@ function addMethodLines(lines: string[], methods: MethodContent[]): void {
 function addNameLines(lines: string[], contact: Contact): void {
   const { familyName, givenName, middleName, company, title } = contact;
   lines.push(
-    `N:${[familyName, givenName, middleName].map(escapeText).join(';')};;`,
+    `N:${[familyName, givenName, middleName].map(escapeComponent).join(';')};;`,
     `FN:${escapeText(formatDisplayName(contact))}`,
   );
   if (company !== '') {
-    lines.push(`ORG:${escapeText(company)}`);
+    lines.push(`ORG:${escapeComponent(company)}`);
   }
   if (isBlank(familyName + givenName)) {
     lines.push('X-ABShowAs:COMPANY');
@@ -91,7 +97,7 @@ function addNotesLines(lines: string[], notesRich: string): void {
 
 /** Returns the line of `property` up to the end of the field's name. */
 function formatFieldHead(property: string, field: CustomField): string {
-  const name = escapeText(field.name);
+  const name = escapeComponent(field.name);
   return `${property};${FIELD_TYPE_PARAMETER}=${field.type}:${name}`;
 }
 
@@ -135,7 +141,7 @@ export class VcardWriter {
   private addDefinitionLines(lines: string[]): void {
     for (const field of this.schema.customFields) {
       const head = formatFieldHead(FIELD_PROPERTY, field);
-      lines.push([head, ...field.choices.map(escapeText)].join(';'));
+      lines.push([head, ...field.choices.map(escapeComponent)].join(';'));
     }
   }
 
@@ -146,7 +152,7 @@ export class VcardWriter {
         return;
       }
       const text = formatFieldText(value);
-      lines.push(`${this.valueHeads[index]};${escapeText(text)}`);
+      lines.push(`${this.valueHeads[index]};${escapeComponent(text)}`);
       // In BDAY, the years 0000 and 1604 mean that the year is unknown.
       if (field === this.birthdayField && !formatDateWithoutYear(text)) {
         lines.push(`BDAY:${text}`);

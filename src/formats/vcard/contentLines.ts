@@ -1,8 +1,8 @@
 // The escaping and folding of vCard 3.0 (RFC 2425 5.8.1, RFC 2426 4).
 const MAX_LINE_BYTES = 75;
 const FOLD = '\r\n ';
-const TEXT_SPECIAL = /[\\,;\r\n]/;
-const TEXT_SPECIALS = /\r\n?|[\\,;\n]/g;
+const COMPONENT_SPECIALS = /\r\n?|[\\,;\n]/g;
+const TEXT_SPECIALS = /\r\n?|[\\,\n]/g;
 const URI_SPECIALS = /\r\n?|[\\\n]/g;
 const ASCII_TEXT = /^[ -~]*$/;
 
@@ -10,10 +10,14 @@ function escapeCharacter(character: string): string {
   return character[0] === '\r' || character === '\n' ? '\\n' : `\\${character}`;
 }
 
+/** Escapes one component of a structured value, such as N or ADR. */
+export function escapeComponent(text: string): string {
+  return text && text.replace(COMPONENT_SPECIALS, escapeCharacter);
+}
+
+/** Outside a structured value a semicolon stays as it is (RFC 6350 3.4), because ical.js would show its backslash. */
 export function escapeText(text: string): string {
-  return text !== '' && TEXT_SPECIAL.test(text)
-    ? text.replace(TEXT_SPECIALS, escapeCharacter)
-    : text;
+  return text.replace(TEXT_SPECIALS, escapeCharacter);
 }
 
 /** A URI is not a text value: its commas and semicolons stay as they are. */

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { IconTile } from '../../components/IconTile';
+import { RadioMark, Text, Touchable } from '../../components/ui';
+import { createThemedStyles } from '../../theme';
+import type { ExportFormat } from '../../usecases/export/exportFiles';
+import { EXPORT_FORMATS } from './exportFormats';
+
+const FORMATS = Object.keys(EXPORT_FORMATS) as ExportFormat[];
+
+interface FormatCardsProps {
+  value: ExportFormat;
+  onChange(format: ExportFormat): void;
+}
+
+export function FormatCards({ value, onChange }: FormatCardsProps) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label="Format" style={styles.cards}>
+      {FORMATS.map(format => {
+        const { title, description, icon } = EXPORT_FORMATS[format];
+        const isSelected = format === value;
+        return (
+          <Touchable
+            key={format}
+            role="radio"
+            aria-checked={isSelected}
+            feedback="opacity"
+            onPress={() => onChange(format)}
+            style={[styles.card, isSelected && styles.selectedCard]}
+          >
+            <IconTile icon={icon} />
+            <View style={styles.texts}>
+              <Text
+                variant="bodyLarge"
+                weight="semibold"
+                color={isSelected ? 'onAccentTint' : 'text'}
+              >
+                {title}
+              </Text>
+              <Text
+                variant="bodySmall"
+                color={isSelected ? 'secondary' : 'muted'}
+              >
+                {description}
+              </Text>
+            </View>
+            <RadioMark isChecked={isSelected} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  cards: { gap: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  selectedCard: {
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
+  },
+  texts: { flex: 1 },
+}));
