@@ -4,11 +4,7 @@ import type { FileStore } from './FileStore';
 export function createPreviewImageResizer(store: FileStore): ImageResizer {
   return {
     async resizeToJpeg(source, maxPixels, quality) {
-      const image = await createImageBitmap(
-        source.startsWith('data:')
-          ? await (await fetch(source)).blob()
-          : store.getContent(source),
-      );
+      const image = await createImageBitmap(store.getContent(source));
       const scale = Math.min(
         1,
         maxPixels / Math.max(image.width, image.height),
