@@ -39,6 +39,7 @@ test('Acceptance 8: a restored contact returns with its group memberships', asyn
 }) => {
   await expect(page.getByText(/\d{4} · 30 days left/)).toBeVisible();
   await page.getByRole('button', { name: 'Restore Priya Anand' }).click();
+  await expect(page.getByText('Restored Priya Anand')).toBeVisible();
   await page.getByRole('button', { name: 'Back to contacts' }).click();
   await page.getByRole('button', { name: 'Group: All' }).click();
   await page.getByRole('menuitem', { name: 'Clients' }).click();
@@ -61,6 +62,7 @@ test('emptying Recently deleted keeps the other contacts', async ({ page }) => {
     .click();
   await page.getByRole('menuitem', { name: 'Delete all permanently' }).click();
   await page.getByRole('button', { name: 'Delete permanently' }).click();
+  await expect(page.getByText('Deleted 1 contact permanently')).toBeVisible();
   await page.getByRole('button', { name: 'Back to contacts' }).click();
   await expectRows(page, ['Marcus Bell']);
 });

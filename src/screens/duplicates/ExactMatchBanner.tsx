@@ -60,7 +60,7 @@ export function ExactMatchBanner({
     <Banner
       icon="auto-fix"
       title={countText}
-      message="Same name, same phone or e-mail, and nothing to choose between."
+      message="Their details agree, so there is nothing to choose."
       action={{ label: 'Merge all', onPress: mergeAll }}
     />
   );
