@@ -191,6 +191,29 @@ test('a contact that is added above the first row shows while the table is at th
   await expect.poll(() => getTopRowName(page)).toBe('Aaa');
 });
 
+test('renaming the top visible contact does not scroll after it', async ({
+  page,
+}) => {
+  const listId = await loadSampleList(page, 300);
+  const [contactId] = await addContacts(page, listId, [{ familyName: 'Maa' }]);
+  await page.getByRole('slider').getByText('M').click();
+  await expect.poll(() => getTopRowName(page)).toBe('Maa');
+  const names = await getRowNames(page);
+
+  await page.evaluate(
+    id =>
+      window.kithbookDev.services.records.write([
+        { type: 'contact', id, patch: { familyName: 'Zzz' } },
+      ]),
+    contactId,
+  );
+
+  await expect
+    .poll(async () => (await getRowNames(page)).slice(1, 5))
+    .toEqual(names.slice(1, 5));
+  await expect(getRowButton(page, 'Maa')).toHaveCount(0);
+});
+
 test('a new sort starts at the top', async ({ page }) => {
   const listId = await loadSampleList(page, 300);
   await addContacts(page, listId, [{ familyName: 'Zzz' }]);
@@ -250,6 +273,49 @@ test.describe('desktop', () => {
     await expect(
       page.getByText(`${memberCount} of 100 contacts`),
     ).toBeVisible();
+  });
+
+  test('the arrow keys move through the rows, and the open card follows', async ({
+    page,
+  }) => {
+    await createSmallList(page);
+    await getRowButton(page, 'Priya Anand').press('Enter');
+    await expect(
+      page.getByRole('heading', { name: 'Priya Anand' }),
+    ).toBeVisible();
+
+    await page.keyboard.press('ArrowDown');
+
+    await expect(getRowButton(page, 'Marcus Bell')).toBeFocused();
+    await expect(
+      page.getByRole('heading', { name: 'Marcus Bell' }),
+    ).toBeVisible();
+  });
+
+  test('End moves the focus to the last row', async ({ page }) => {
+    const listId = await loadSampleList(page, 300);
+    await addContacts(page, listId, [
+      { familyName: 'Aaa' },
+      { familyName: 'Zzz' },
+    ]);
+
+    await getRowButton(page, 'Aaa').press('End');
+
+    await expect(getRowButton(page, 'Zzz')).toBeFocused();
+  });
+
+  test('Tab goes from a row to the open card, past the other rows', async ({
+    page,
+  }) => {
+    await createSmallList(page);
+    await getRowButton(page, 'Marcus Bell').press('Enter');
+    await expect(
+      page.getByRole('heading', { name: 'Marcus Bell' }),
+    ).toBeVisible();
+
+    await page.keyboard.press('Tab');
+
+    await expect(page.getByRole('button', { name: 'Previous' })).toBeFocused();
   });
 
   test('resizing the window keeps the scroll position and the open card', async ({

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import {
   DragOptions,
   dragTouch,
+  dragTouchBy,
   expect,
   getCenter,
   getColumnHeader,
@@ -277,13 +278,15 @@ test('dragging a handle in the column chooser moves the column', async ({
 }) => {
   await page.getByRole('button', { name: 'Columns' }).click();
   const handle = page.getByRole('button', { name: 'Reorder Company' });
-  await handle.hover();
+  // Waits until the sheet has finished opening.
+  await expect(async () => {
+    const { y } = await getCenter(handle);
+    await waitForFrame(page);
+    expect(y).toBeLessThan(280);
+    expect(await getCenter(handle)).toMatchObject({ y });
+  }).toPass();
 
-  await dragTouch(
-    page,
-    await getCenter(handle),
-    await getCenter(page.getByRole('button', { name: 'Reorder Tier' })),
-  );
+  await dragTouchBy(handle, { y: -48 });
   await page.getByRole('button', { name: 'Done' }).click();
 
   await expect

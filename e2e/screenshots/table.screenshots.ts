@@ -34,9 +34,9 @@ describeEachWidth(widthClass => {
     await expect(page.getByText('2 marked')).toBeVisible();
     await captureScreen(page, 'table-marked');
 
-    await page
-      .getByTestId('table-columns')
-      .evaluate(view => view.scrollTo({ left: 1150 }));
+    await page.getByTestId('table-columns').evaluate(view => {
+      view.scrollLeft = 1150;
+    });
     await captureScreen(page, 'table-scrolled');
   });
 

@@ -20,7 +20,7 @@ const LEADING_CUSTOM_FIELD_COUNT = 3;
 const DEFAULT_VISIBLE_KEYS = ['name', 'company', 'phone', 'email', 'city'];
 
 // On a phone, the name and the mark box fit in the pinned 60% of a 360 pt window.
-const NAME_WIDTHS = { phone: 170, tablet: 200, desktop: 220 };
+const NAME_WIDTHS = { phone: 164, tablet: 200, desktop: 220 };
 const WIDTHS_BY_KEY: Record<string, number> = {
   company: 170,
   title: 170,
@@ -34,18 +34,18 @@ const WIDTHS_BY_TYPE: Record<Exclude<ColumnType, 'name'>, number> = {
   date: 120,
   datetime: 180,
   bool: 90,
-  single: 90,
+  single: 80,
   multi: 180,
   phone: 170,
-  email: 240,
+  email: 260,
   url: 200,
   address: 280,
   groups: 180,
   notes: 280,
 };
-const AVERAGE_CHARACTER_WIDTH = 7;
+const AVERAGE_CHARACTER_WIDTH = 6.5;
 /** The padding and icons of a header, or the padding of a cell and its tag. */
-const LABEL_PADDING = 48;
+const LABEL_PADDING = 42;
 const MAX_DEFAULT_LABEL_WIDTH = 200;
 
 export function clampColumnWidth(width: number): number {
@@ -62,7 +62,7 @@ function getDefaultWidth(field: Field, widthClass: WidthClass): number {
     LABEL_PADDING;
   return Math.max(
     WIDTHS_BY_KEY[field.key] ?? WIDTHS_BY_TYPE[field.type],
-    Math.min(labelWidth, MAX_DEFAULT_LABEL_WIDTH),
+    Math.min(Math.ceil(labelWidth), MAX_DEFAULT_LABEL_WIDTH),
   );
 }
 

@@ -13,15 +13,13 @@ import {
   useRef,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RAIL_WIDTH } from './tableGeometry';
 import { TableRow } from './TableRow';
+import { KeyboardRow, RowKeyHandlers, useRowKeyboard } from './useRowKeyboard';
+import { useScrollAnchoring } from './useScrollAnchoring';
 import type { TableRows } from './useTableRows';
 
 const DRAW_DISTANCE = 300;
-const SCROLL_ANCHORING = {
-  data: true,
-  size: false,
-  autoscrollToTopThreshold: 1,
-};
 
 export interface TableBodyHandle {
   /** Puts the row at the top once its page is loaded. Of overlapping calls, the last one wins. */
@@ -32,6 +30,13 @@ interface TableBodyProps {
   ref: Ref<TableBodyHandle>;
   rows: TableRows;
   selectedContactId: string | undefined;
+  onOpenContact(contactId: string): void;
+}
+
+interface RowState {
+  selectedContactId: string | undefined;
+  keyboardRow: KeyboardRow | null;
+  keyHandlers: RowKeyHandlers;
 }
 
 function getContactKey(contactId: string): string {
@@ -39,7 +44,17 @@ function getContactKey(contactId: string): string {
 }
 
 function renderRow({ item, extraData }: LegendListRenderItemProps<string>) {
-  return <TableRow contactId={item} isSelected={item === extraData} />;
+  const { selectedContactId, keyboardRow, keyHandlers }: RowState = extraData;
+  const hasKeyboard = keyboardRow?.contactId === item;
+  return (
+    <TableRow
+      contactId={item}
+      isSelected={item === selectedContactId}
+      isTabStop={keyboardRow === null || hasKeyboard}
+      shouldTakeFocus={hasKeyboard && keyboardRow.shouldTakeFocus}
+      keyHandlers={keyHandlers}
+    />
+  );
 }
 
 /** The vertically scrolling rows. */
@@ -47,10 +62,23 @@ export const TableBody = memo(function TableBody({
   ref,
   rows: { contactIds, viewState, rowCache, rowHeight, windowRowCount },
   selectedContactId,
+  onOpenContact,
 }: TableBodyProps) {
   const listRef = useRef<LegendListRef>(null);
   const jumpIndexRef = useRef<number | null>(null);
-  const dataKey = useMemo(() => JSON.stringify(viewState), [viewState]);
+  const anchoring = useScrollAnchoring(listRef, contactIds, viewState);
+  const hasOpenCard = selectedContactId !== undefined;
+  const [keyboardRow, keyHandlers] = useRowKeyboard(
+    listRef,
+    useCallback(
+      contactId => hasOpenCard && onOpenContact(contactId),
+      [hasOpenCard, onOpenContact],
+    ),
+  );
+  const rowState = useMemo(
+    (): RowState => ({ selectedContactId, keyboardRow, keyHandlers }),
+    [selectedContactId, keyboardRow, keyHandlers],
+  );
 
   const loadRowsFrom = useCallback(
     (startIndex: number) =>
@@ -96,19 +124,18 @@ export const TableBody = memo(function TableBody({
   useEffect(() => listRef.current?.clearCaches(), [rowHeight]);
 
   return (
-    <View role="rowgroup" testID="table-rows" style={styles.list}>
+    <View role="rowgroup" testID="table-rows" style={styles.body}>
       <LegendList
         ref={listRef}
         data={contactIds}
-        dataKey={dataKey}
-        extraData={selectedContactId}
+        extraData={rowState}
         keyExtractor={getContactKey}
         renderItem={renderRow}
         recycleItems
         estimatedItemSize={rowHeight}
         getFixedItemSize={() => rowHeight}
         drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={anchoring}
         onFirstVisibleItemChanged={({ index }) => loadRowsFrom(index)}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
@@ -117,4 +144,7 @@ export const TableBody = memo(function TableBody({
   );
 });
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+  body: { flex: 1, marginRight: RAIL_WIDTH },
+  list: { flex: 1 },
+});

@@ -129,6 +129,7 @@ export function TableGrid({
             <TableHeader
               geometry={geometry}
               height={headerHeight}
+              tableHeight={height}
               sortLevels={sortLevels}
               markState={markState}
               scroll={scroll}
@@ -141,6 +142,7 @@ export function TableGrid({
               ref={bodyRef}
               rows={rows}
               selectedContactId={selectedContactId}
+              onOpenContact={onOpenContact}
             />
           </View>
         </Animated.ScrollView>
@@ -170,8 +172,7 @@ export function TableGrid({
           />
         ) : null}
       </View>
-      <View>
-        <View style={[styles.railHeader, { height: headerHeight }]} />
+      <View style={[styles.rail, { top: headerHeight }]}>
         <LetterRail
           height={height - headerHeight}
           direction={sortLevels[0].direction}
@@ -183,11 +184,12 @@ export function TableGrid({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, sizes }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   viewport: { flex: 1, overflow: 'hidden' },
-  railHeader: {
-    borderBottomWidth: sizes.hairline,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.bar,
+  rail: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
   },
 }));

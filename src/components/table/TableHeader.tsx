@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../theme';
 import { Checkbox } from '../ui';
 import { NO_INDEX } from '../ui/useReorderDrag';
 import type { ColumnActions } from './ColumnActions';
+import { DropIndicator } from './DropIndicator';
 import { HeaderCell } from './HeaderCell';
 import { ResizeHandle } from './ResizeHandle';
 import { ColumnSpan, MARK_COLUMN_WIDTH, TableGeometry } from './tableGeometry';
@@ -15,6 +16,7 @@ import type { HorizontalScroll } from './useHorizontalScroll';
 interface TableHeaderProps {
   geometry: TableGeometry;
   height: number;
+  tableHeight: number;
   sortLevels: SortLevel[];
   /** Whether the showing contacts are marked. */
   markState: boolean | 'mixed';
@@ -29,6 +31,7 @@ interface TableHeaderProps {
 export const TableHeader = memo(function TableHeader({
   geometry,
   height,
+  tableHeight,
   sortLevels,
   markState,
   scroll,
@@ -60,7 +63,9 @@ export const TableHeader = memo(function TableHeader({
           onFit={onFit}
         />
       ))}
-      {drag.liftedIndex === NO_INDEX &&
+      {drag.liftedIndex !== NO_INDEX ? (
+        <DropIndicator drag={drag} top={height} height={tableHeight - height} />
+      ) : (
         geometry.columns.map((column, index) => (
           <ResizeHandle
             key={`${column.field.key}:${index}`}
@@ -71,7 +76,8 @@ export const TableHeader = memo(function TableHeader({
             onResize={width => actions.resizeColumn(column.field.key, width)}
             onFit={() => onFit(column.field.key)}
           />
-        ))}
+        ))
+      )}
     </View>
   );
 });

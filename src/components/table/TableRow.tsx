@@ -1,16 +1,15 @@
 import { memo, useCallback, useState, useSyncExternalStore } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { Contact, formatDisplayName } from '../../domain/contact';
+import type { Contact } from '../../domain/contact';
 import { createThemedStyles } from '../../theme';
-import { Checkbox } from '../ui';
 import { CellContent } from './CellContent';
 import { useCellStyles } from './cellStyles';
 import { LeadingCellContent } from './LeadingCellContent';
+import { PinnedCells } from './PinnedCells';
 import { useRowEnvironment } from './RowContext';
-import { findHiddenMatch } from './rowSearch';
 import { SkeletonRow } from './SkeletonRow';
-import { MARK_COLUMN_WIDTH } from './tableGeometry';
+import type { KeyEvent, RowKeyHandlers } from './useRowKeyboard';
 
 /** A touch that turns into a scroll within this time does not flash the row. */
 const PRESS_DELAY_MS = 70;
@@ -19,12 +18,18 @@ interface TableRowProps {
   contactId: string;
   /** True while the contact's card is open beside the table. */
   isSelected: boolean;
+  isTabStop: boolean;
+  shouldTakeFocus: boolean;
+  keyHandlers: RowKeyHandlers;
 }
 
 /** One contact. It subscribes to its own cache entry, so a change of the contact renders no other row. */
 export const TableRow = memo(function TableRow({
   contactId,
   isSelected,
+  isTabStop,
+  shouldTakeFocus,
+  keyHandlers,
 }: TableRowProps) {
   const styles = useStyles();
   const { rowCache, rowHeight, pinnedStyle, onOpenContact } =
@@ -48,6 +53,10 @@ export const TableRow = memo(function TableRow({
     onPressIn: () => setIsPressed(true),
     onPressOut: () => setIsPressed(false),
   };
+  const keyProps = {
+    onKeyDown: (event: KeyEvent) => keyHandlers.onKeyDown(contactId, event),
+    onBlur: () => keyHandlers.onBlur(contactId),
+  };
   const fillStyle = [
     styles.plain,
     isSelected && styles.selected,
@@ -65,8 +74,16 @@ export const TableRow = memo(function TableRow({
       onPointerLeave={() => setIsHovered(false)}
       style={[styles.row, fillStyle, { height: rowHeight }]}
     >
-      <Animated.View style={[styles.pinned, fillStyle, pinnedStyle]}>
-        <PinnedCells contact={contact} pressProps={pressProps} />
+      <Animated.View
+        {...keyProps}
+        style={[styles.pinned, fillStyle, pinnedStyle]}
+      >
+        <PinnedCells
+          contact={contact}
+          isTabStop={isTabStop}
+          shouldTakeFocus={shouldTakeFocus}
+          pressProps={pressProps}
+        />
         {isSelected && (
           <View testID="selected-row" style={styles.selectionBar} />
         )}
@@ -84,59 +101,6 @@ export const TableRow = memo(function TableRow({
     </Pressable>
   );
 });
-
-interface PinnedCellsProps {
-  contact: Contact;
-  pressProps: object;
-}
-
-function PinnedCells({ contact, pressProps }: PinnedCellsProps) {
-  const styles = useStyles();
-  const cellStyles = useCellStyles();
-  const { firstColumn, shownFields, allFields, format, search, onMarkContact } =
-    useRowEnvironment();
-  const name = formatDisplayName(contact);
-  const hiddenMatch = findHiddenMatch(
-    contact,
-    search,
-    shownFields,
-    allFields,
-    format,
-  );
-  return (
-    <>
-      <View role="cell" style={styles.markCell}>
-        <Checkbox
-          label={`Mark ${name}`}
-          isChecked={contact.marked}
-          onChange={isMarked => onMarkContact(contact.id, isMarked)}
-        />
-      </View>
-      <View role="rowheader" style={{ width: firstColumn.width }}>
-        <Pressable
-          {...pressProps}
-          role="button"
-          aria-label={name}
-          accessibilityHint={
-            hiddenMatch
-              ? `${hiddenMatch.field.label}: ${hiddenMatch.excerpt}`
-              : undefined
-          }
-          style={[cellStyles.cell, cellStyles.firstCell, styles.openButton]}
-        >
-          <LeadingCellContent
-            field={firstColumn.field}
-            width={firstColumn.width}
-            contact={contact}
-            format={format}
-            search={search}
-            hiddenMatch={hiddenMatch}
-          />
-        </Pressable>
-      </View>
-    </>
-  );
-}
 
 const ScrollingCells = memo(function ScrollingCells({
   contact,
@@ -166,7 +130,7 @@ const ScrollingCells = memo(function ScrollingCells({
   });
 });
 
-const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
   row: {
     flexDirection: 'row',
     borderBottomWidth: sizes.hairline,
@@ -176,13 +140,6 @@ const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
   selected: { backgroundColor: colors.input },
   marked: { backgroundColor: colors.accentTint },
   pinned: { flexDirection: 'row', zIndex: 1 },
-  markCell: { width: MARK_COLUMN_WIDTH, justifyContent: 'center' },
-  openButton: {
-    flex: 1,
-    borderRadius: radii.md,
-    outlineColor: colors.accent,
-    outlineOffset: -2,
-  },
   scrollingCell: { position: 'absolute', top: 0, bottom: 0 },
   selectionBar: {
     position: 'absolute',

@@ -5,7 +5,7 @@ export const MARK_COLUMN_WIDTH = 44;
 export const CELL_PADDING = 10;
 export const RAIL_WIDTH = 24;
 /** Leaves room to grab the edge of the last column. */
-const TRAILING_WIDTH = 32;
+const TRAILING_WIDTH = 16;
 const MAX_PINNED_FRACTION = 0.6;
 const BASE_ROW_HEIGHT = 48;
 const BASE_HEADER_HEIGHT = 44;
@@ -27,8 +27,10 @@ export interface TableGeometry {
   columns: TableColumn[];
   /** The fields that are wholly on screen without scrolling sideways, and the first. */
   shownFields: Field[];
+  /** The width left of the rail. */
   viewportWidth: number;
   contentWidth: number;
+  maxScrollOffset: number;
   /** The width of the mark box and the first column, or 0 when they scroll with the rest. */
   pinnedWidth: number;
 }
@@ -46,6 +48,10 @@ export function computeGeometry(
       return { field, width, left: right - width };
     });
   const viewportWidth = Math.max(tableWidth - RAIL_WIDTH, 0);
+  const contentWidth = Math.max(
+    right + TRAILING_WIDTH + RAIL_WIDTH,
+    tableWidth,
+  );
   const leadingWidth = MARK_COLUMN_WIDTH + tableColumns[0].width;
   return {
     columns: tableColumns,
@@ -56,7 +62,8 @@ export function computeGeometry(
       )
       .map(column => column.field),
     viewportWidth,
-    contentWidth: Math.max(right + TRAILING_WIDTH, viewportWidth),
+    contentWidth,
+    maxScrollOffset: contentWidth - tableWidth,
     pinnedWidth:
       leadingWidth <= tableWidth * MAX_PINNED_FRACTION ? leadingWidth : 0,
   };

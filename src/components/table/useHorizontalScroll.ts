@@ -12,14 +12,12 @@ import type { TableGeometry } from './tableGeometry';
 /** Tracks the one horizontal ScrollView that holds both the header and the rows. */
 export function useHorizontalScroll({
   pinnedWidth,
-  contentWidth,
-  viewportWidth,
+  maxScrollOffset: maxOffset,
 }: TableGeometry) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
   /** Setting it scrolls the table, as the header's gestures do. */
   const requestedOffset = useSharedValue(0);
-  const maxOffset = contentWidth - viewportWidth;
   const isPinned = pinnedWidth > 0;
 
   const onScroll = useAnimatedScrollHandler(event => {

@@ -21,7 +21,7 @@ export function CheckboxMark({ isChecked }: CheckboxMarkProps) {
 
 export interface CheckboxProps
   extends CheckboxMarkProps,
-    Pick<TouchableProps, 'isDisabled' | 'style' | 'testID'> {
+    Pick<TouchableProps, 'isDisabled' | 'style' | 'tabIndex' | 'testID'> {
   /** The accessible name. */
   label: string;
   onChange: (isChecked: boolean) => void;
