@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createMethodContent } from '../src/domain/method';
 import {
   addContacts,
+  captureDownload,
   createList,
   dragTouchBy,
   expect,
@@ -158,6 +159,15 @@ test('a long press on Message offers every number', async ({ page }) => {
   await expect
     .poll(async () => (await getSystemLog(page)).openedUrls)
     .toEqual(['sms:5550188']);
+});
+
+test('Share contact hands a vCard to the share sheet', async ({ page }) => {
+  await openNewCard(page, { methods: METHODS });
+  await pressButton(page, 'Contact actions');
+  const file = await captureDownload(page, () =>
+    page.getByRole('menuitem', { name: 'Share contact' }).click(),
+  );
+  expect(file.content.toString()).toContain('FN:Priya Anand');
 });
 
 test('a missing handler is explained', async ({ page }) => {

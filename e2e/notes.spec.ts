@@ -138,6 +138,21 @@ test('pasted HTML keeps its text, bold and line breaks, and nothing else', async
   expect(await getStoredNotes(page, contactId)).toBe('Title\n**a**\n\\*b\\*');
 });
 
+test('notes over the limit are refused, and stay in the editor', async ({
+  page,
+}) => {
+  const notesRich = `${'Lorem ipsum '.repeat(8)}end\n`.repeat(1000);
+  await openNewCard(page, { notesRich });
+  await openEditor(page);
+  await setStampTime(page);
+
+  await pressTool(page, 'Stamp');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('up to 100,000 characters')).toBeInViewport();
+  await expect(getNotesEditor(page).getByText(STAMP)).toBeInViewport();
+});
+
 test('saving another field leaves the notes as they were', async ({ page }) => {
   const notesRich = escapePlainText('  a_b\r\n\r\n1. <b>x</b>\t\r\n');
   const { contactId } = await openNewCard(page, { notesRich });

@@ -72,4 +72,10 @@ export function PreviewRichTextEditor({ ref, onMessage }: RichTextEditorProps) {
   );
 }
 
-const FRAME_STYLE = { width: '100%', height: '100%', border: 0 };
+// A frame is transparent only when its color scheme equals that of its page.
+const FRAME_STYLE = {
+  width: '100%',
+  height: '100%',
+  border: 0,
+  colorScheme: 'light',
+};

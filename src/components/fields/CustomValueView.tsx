@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useServices } from '../../context/ServicesContext';
+import { useLocale } from '../../context/ServicesContext';
 import {
   CustomField,
   CustomValue,
@@ -24,7 +24,7 @@ export function CustomValueView({
   align = 'right',
 }: CustomValueViewProps) {
   const styles = useStyles();
-  const { locale } = useServices().adapters;
+  const locale = useLocale();
   const isRight = align === 'right';
   if (field.type === 'single' || field.type === 'multi') {
     return (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useServices } from '../../context/ServicesContext';
+import { useLocale } from '../../context/ServicesContext';
 import { validateCustomValue } from '../../domain/contactValidation';
 import type { CustomValue } from '../../domain/customField';
 import { formatNumber, Locale, parseNumber } from '../../domain/locale';
@@ -27,7 +27,7 @@ export function NumberInput({
   error,
 }: CustomValueInputProps) {
   const styles = useStyles();
-  const { locale } = useServices().adapters;
+  const locale = useLocale();
   const [typedText, setTypedText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
   // "1." and "1.50" stay as typed for as long as they stand for `value`.

@@ -10,10 +10,10 @@ export const INLINE_MARKUP = /\\([ -/:-@[-`{-~])|\*+/g;
 
 /** Returns the text of `markdown` without emphasis and escapes. List items keep their markers. */
 export function extractPlainText(markdown: string): string {
-  // `includes` is native, and many times faster than Hermes' regular expression scan.
-  return markdown.includes('*') || markdown.includes('\\')
+  // Indexing calls this for every contact. Without a JIT, a plain search takes half the time of the pattern.
+  return markdown.includes('\\')
     ? markdown.replace(INLINE_MARKUP, '$1')
-    : markdown;
+    : markdown.replaceAll('*', '');
 }
 
 /** Escapes the characters that this dialect or CommonMark reads as inline markup. */

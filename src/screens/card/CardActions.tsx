@@ -1,10 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, Checkbox, MenuButton, MenuItem } from '../../components/ui';
+import {
+  Button,
+  Checkbox,
+  MenuButton,
+  MenuItem,
+  useToast,
+} from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { Contact, formatDisplayName } from '../../domain/contact';
 import { useAction } from '../../hooks/useAction';
 import { deleteContacts } from '../../usecases/contacts/DeleteContactsUseCase';
 import { setContactsMarked } from '../../usecases/contacts/MarkContactsUseCase';
+import { shareContactAsVcard } from '../../usecases/export/ShareContactUseCase';
 
 interface CardActionsProps {
   contact: Contact;
@@ -22,6 +29,7 @@ export function CardActions({
   const services = useServices();
   const navigation = useNavigation();
   const runAction = useAction();
+  const { showError } = useToast();
   const { id: contactId, listId, marked } = contact;
   const displayName = formatDisplayName(contact);
 
@@ -41,6 +49,12 @@ export function CardActions({
     icon: marked ? 'checkbox-marked-outline' : 'checkbox-blank-outline',
     onPress: toggleMark,
   };
+  const shareItem: MenuItem = {
+    label: 'Share contact',
+    icon: 'share-variant-outline',
+    onPress: () =>
+      shareContactAsVcard(services, contactId).catch(error => showError(error)),
+  };
   const deleteItem: MenuItem = {
     label: 'Delete contact',
     icon: 'delete-outline',
@@ -56,7 +70,7 @@ export function CardActions({
       <MenuButton
         label="Contact actions"
         title={displayName}
-        items={hasMarkBox ? [] : [markItem]}
+        items={hasMarkBox ? [shareItem] : [markItem, shareItem]}
         sections={[{ items: [deleteItem] }]}
       />
       <Button

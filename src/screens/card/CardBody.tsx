@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NotesText } from '../../components/contacts/NotesText';
 import { Banner, Row, Section, Text } from '../../components/ui';
-import { useServices } from '../../context/ServicesContext';
+import { useLocale } from '../../context/ServicesContext';
 import type { Contact } from '../../domain/contact';
 import type { ListSchema } from '../../domain/list';
 import { formatCount, formatDateTime } from '../../domain/locale';
@@ -35,7 +35,7 @@ export function CardBody({
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { locale } = useServices().adapters;
+  const locale = useLocale();
   const { id: contactId, listId } = contact;
   const methods = sortBy(contact.methods, ({ kind }) =>
     METHOD_KINDS.indexOf(kind),

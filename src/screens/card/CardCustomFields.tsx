@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { CustomValueView } from '../../components/fields/CustomValueView';
 import { Row, Section, Text } from '../../components/ui';
-import { useServices } from '../../context/ServicesContext';
+import { useLocale } from '../../context/ServicesContext';
 import {
   CustomField,
   CustomValue,
@@ -66,7 +66,7 @@ interface ValueRowProps {
 
 function ValueRow({ field, value }: ValueRowProps) {
   const styles = useStyles();
-  const { locale } = useServices().adapters;
+  const locale = useLocale();
   const text = formatCustomValue(field.type, value, locale);
   const isStacked =
     field.type === 'multiline' ||

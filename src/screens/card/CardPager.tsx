@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '../../components/ui';
-import { useServices } from '../../context/ServicesContext';
+import { useLocale } from '../../context/ServicesContext';
 import type { Group } from '../../domain/list';
 import { formatNumber, Locale } from '../../domain/locale';
 import type { CardPaging } from './useCardPaging';
@@ -28,7 +28,7 @@ function formatPosition(
 }
 
 export function CardPager({ paging, groups }: CardPagerProps) {
-  const { locale } = useServices().adapters;
+  const locale = useLocale();
   const group = groups?.find(({ id }) => id === paging.groupId);
   return (
     <View style={styles.pager}>

@@ -1,12 +1,8 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { setWindowWidth } from '../../../dev/testing/renderWithUi';
 import { createTestList, TestList } from '../../../dev/testing/TestList';
 import { setStoredValue } from '../../database/keyValues';
 import { createContactEdit } from '../../domain/contactEdit';
@@ -16,6 +12,7 @@ import { getStoredEdits, storeEdit } from '../../repositories/DraftRepository';
 let list: TestList;
 
 beforeEach(async () => {
+  setWindowWidth(390);
   list = await createTestList();
 });
 
@@ -38,7 +35,14 @@ function pressButton(name: string): void {
 }
 
 function waitForClose(): Promise<void> {
-  return waitFor(() => expect(screen.queryByLabelText('Company')).not.toBeOnTheScreen());
+  return waitFor(() =>
+    expect(screen.queryByLabelText('Company')).not.toBeOnTheScreen(),
+  );
+}
+
+async function saveNewContact(): Promise<void> {
+  pressButton('Save');
+  await screen.findByText(/^1 of \d/);
 }
 
 async function writeRemotely(contactId: string, patch: object): Promise<void> {
@@ -63,8 +67,7 @@ test('a new contact joins the group that is showing', async () => {
   });
   await openEditor();
   typeText('Company', 'Acme');
-  pressButton('Save');
-  await waitForClose();
+  await saveNewContact();
   expect(await list.getViewContacts()).toMatchObject([{ groupIds: [groupId] }]);
 });
 
@@ -72,8 +75,7 @@ test('two presses of Save create one contact', async () => {
   await openEditor();
   typeText('Company', 'Acme');
   pressButton('Save');
-  pressButton('Save');
-  await waitForClose();
+  await saveNewContact();
   expect(await list.getViewIds()).toHaveLength(1);
 });
 
@@ -81,8 +83,7 @@ test('a save leaves no draft', async () => {
   await openEditor();
   typeText('Company', 'Acm');
   typeText('Company', 'Acme');
-  pressButton('Save');
-  await waitForClose();
+  await saveNewContact();
   expect(await getStoredEdits(list.services.database)).toEqual([]);
 });
 

@@ -120,7 +120,9 @@ export async function saveContact(
     if (original) {
       const stored = current ?? original;
       const keys = findOverwrittenRecords(original, draft, stored);
-      await keepAsConflicts(services, transaction, keys);
+      if (keys.length > 0) {
+        await keepAsConflicts(services, transaction, keys);
+      }
       await transaction.write(createEditWrites(original, draft, stored));
     }
   });

@@ -74,6 +74,7 @@ export function createStyleScript(theme: Theme, fontScale: number): string {
   const { colors, sizes, spacing, typography } = theme;
   const { fontSize, lineHeight } = typography.body;
   const css = `
+    html { background: ${colors.card}; }
     .ProseMirror {
       box-sizing: border-box;
       padding: ${spacing.md}px ${sizes.rowPadding}px;
