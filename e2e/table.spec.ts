@@ -54,7 +54,7 @@ const ALL_NAMES = ['Priya Anand', 'Marcus Bell', 'Mei Chen', 'Owen Davies'];
 test('Acceptance 1: a new list shows an empty table that prompts to add a contact', async ({
   page,
 }) => {
-  await page.getByRole('button', { name: 'New list' }).first().click();
+  await page.getByRole('button', { name: 'New list', exact: true }).click();
   await page.getByRole('textbox', { name: 'List name' }).fill('Work');
   await page.getByRole('button', { name: 'Create' }).click();
 

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { MenuButton, MenuSection } from '../../components/ui';
 import { useLocale } from '../../context/ServicesContext';
+import type { WidthClass } from '../../domain/layout';
 import { formatCount, formatNumber } from '../../domain/locale';
 import type { ListCounts } from '../../hooks/useListCounts';
 import type { useBulkActions } from '../bulk/useBulkActions';
 
 interface ActionMenuProps {
   listId: string;
+  /** The width class of the table's layout, whose columns an export can use. */
+  widthClass: WidthClass | undefined;
   showingCount: number;
   counts: ListCounts | undefined;
   bulkActions: ReturnType<typeof useBulkActions>;
@@ -15,6 +18,7 @@ interface ActionMenuProps {
 /** The "…" menu: what can be done with the showing contacts, and the list's tools. */
 export function ActionMenu({
   listId,
+  widthClass,
   showingCount,
   counts,
   bulkActions,
@@ -29,7 +33,7 @@ export function ActionMenu({
         {
           label: 'Export',
           icon: 'tray-arrow-up',
-          onPress: () => navigation.navigate('Export', { listId }),
+          onPress: () => navigation.navigate('Export', { listId, widthClass }),
         },
         {
           label: 'Labels',

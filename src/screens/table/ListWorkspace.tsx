@@ -8,6 +8,7 @@ import { BottomBar, Button, ErrorState, Screen } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useListCounts } from '../../hooks/useListCounts';
 import { useListSchema } from '../../hooks/useListSchema';
+import { useSearchPreload } from '../../hooks/useSearchPreload';
 import { useWidthClass } from '../../hooks/useWidthClass';
 import type { ScreenProps } from '../../navigation/routes';
 import { updatePreferences } from '../../store/preferencesSlice';
@@ -39,6 +40,7 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
   const { data: counts } = useListCounts(listId);
   const { paneContactId, openContact, closeContact } = useOpenContact(props);
   const bulkActions = useBulkActions(listId);
+  useSearchPreload(listId);
   const layout = layoutQuery.data;
   const rows = rowsQuery.data;
   const failedQuery = [schemaQuery, layoutQuery, rowsQuery].find(
@@ -98,6 +100,7 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
       <ColumnChooser listId={listId} layout={layout} />
       <ActionMenu
         listId={listId}
+        widthClass={layout?.widthClass}
         showingCount={rows?.contactIds.length ?? 0}
         counts={counts}
         bulkActions={bulkActions}

@@ -8,7 +8,7 @@ import {
   updateSetting,
 } from '../../domain/columns';
 import type { Field } from '../../domain/field';
-import type { ColumnSetting } from '../../domain/layout';
+import type { ColumnSetting, WidthClass } from '../../domain/layout';
 import { useAction } from '../../hooks/useAction';
 import { QueryResult, useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useWidthClass } from '../../hooks/useWidthClass';
@@ -16,6 +16,7 @@ import { getColumnSettings } from '../../repositories/LayoutRepository';
 import { saveColumnSettings } from '../../usecases/columns/SaveColumnsUseCase';
 
 export interface ColumnLayout {
+  widthClass: WidthClass;
   /** Every field in the user's order, hidden ones included. */
   columns: Column[];
   setColumnVisible(fieldKey: string, visible: boolean): void;
@@ -68,6 +69,7 @@ export function useColumnLayout(
     }
 
     return {
+      widthClass,
       columns: resolveColumns(settings, fields),
       setColumnVisible: (fieldKey, visible) =>
         saveSettings(updateSetting(settings, fieldKey, { visible })),
