@@ -4,6 +4,7 @@ import { RootNavigator } from '../../src/navigation/RootNavigator';
 import type { RouteParams } from '../../src/navigation/routes';
 import type { Services } from '../../src/services/Services';
 import { openStore } from '../../src/store/openStore';
+import './configureAsyncQueries';
 
 type Route = {
   [Name in keyof RouteParams]: { name: Name; params?: RouteParams[Name] };

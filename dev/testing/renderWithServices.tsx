@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { AppProviders } from '../../src/context/AppProviders';
 import type { Services } from '../../src/services/Services';
 import { openStore } from '../../src/store/openStore';
+import './configureAsyncQueries';
 
 /** Returns the device's store, and a `wrapper` for `render` and `renderHook` with every provider. */
 export async function createAppWrapper(services: Services) {
