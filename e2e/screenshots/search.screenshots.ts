@@ -24,8 +24,8 @@ describeEachWidth(() => {
     await expect(page.getByText('Or start with')).toBeVisible();
     await captureScreen(page, 'advanced-search-empty');
 
-    const company = await addCondition(page, 'Company', 'begins with');
-    await company.getByRole('textbox').fill('A');
+    const company = await addCondition(page, 'Company');
+    await company.getByRole('textbox').fill('Studio');
     const balance = await addCondition(page, 'Balance', 'is greater than');
     await balance.getByRole('textbox').fill('1000');
     await addCondition(page, 'Paid');

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import {
+  Banner,
   Button,
   FieldError,
   Menu,
@@ -119,8 +120,7 @@ export function AdvancedSearchForm({
   return (
     <Screen
       title="Advanced search"
-      subtitle={editedSearch?.name}
-      dialogSize="small"
+      dialogSize="medium"
       onCancel={onCancel}
       actions={
         <Button
@@ -158,6 +158,13 @@ export function AdvancedSearchForm({
         </>
       }
     >
+      {editedSearch && (
+        <Banner
+          tone="neutral"
+          icon="bookmark-outline"
+          title={editedSearch.name}
+        />
+      )}
       <Section title="Find contacts that match" isPlain>
         <SegmentedControl
           label="Match"

@@ -19,7 +19,7 @@ export function AdvancedSearchScreen({
   ) : (
     <Screen
       title="Advanced search"
-      dialogSize="small"
+      dialogSize="medium"
       body="plain"
       onCancel={navigation.goBack}
     >
