@@ -71,13 +71,16 @@ export async function loadSampleList(
   services: Services,
   contactCount: number,
   seed = 1,
+  addBatch: (
+    ...args: Parameters<typeof addContacts>
+  ) => Promise<unknown> = addContacts,
 ): Promise<string> {
   const listId = await createList(services, 'Work');
   const ids = await createDefinitions(services, listId);
   const random = new SeededRandom(seed);
   for (let offset = 0; offset < contactCount; offset += BATCH_SIZE) {
     const length = Math.min(BATCH_SIZE, contactCount - offset);
-    await addContacts(
+    await addBatch(
       services,
       listId,
       Array.from({ length }, () => createSampleContact(random, ids)),

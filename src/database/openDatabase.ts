@@ -8,6 +8,8 @@ const PRAGMAS = [
   'page_size = 16384',
   'journal_mode = WAL',
   'synchronous = FULL',
+  // Without a limit, the log keeps the size of the largest import.
+  'journal_size_limit = 33554432',
   'mmap_size = 268435456',
   'cache_size = -65536',
   // Android gives SQLite no writable directory for temporary files.
