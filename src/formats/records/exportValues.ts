@@ -14,5 +14,7 @@ export function getGroupNames(contact: Contact, groups: Group[]): string[] {
 
 /** Returns whether import needs `notesRich` beside `plainNotes`, its plain text, to restore it. */
 export function hasFormatting(notesRich: string, plainNotes: string): boolean {
-  return notesRich !== '' && escapePlainText(plainNotes) !== notesRich;
+  // Without a backslash, each asterisk is emphasis. The native `includes` spares two regular expression scans.
+  const hasEmphasis = notesRich.includes('*') && !notesRich.includes('\\');
+  return hasEmphasis || escapePlainText(plainNotes) !== notesRich;
 }

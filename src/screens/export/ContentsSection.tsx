@@ -11,7 +11,7 @@ interface ContentsSectionProps {
 }
 
 const FOOTERS = {
-  vcard: 'With every phone, e-mail, address, note and group. Marks stay here.',
+  vcard: 'With every phone, e-mail, address, note and group.',
   archive: 'With notes, marks and your column layouts.',
 };
 

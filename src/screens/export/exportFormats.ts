@@ -13,21 +13,21 @@ interface FormatDescription {
 export const EXPORT_FORMATS: Record<ExportFormat, FormatDescription> = {
   vcard: {
     title: 'vCard',
-    description: 'For other contacts apps, with photos and groups',
+    description: 'For other contacts apps',
     icon: 'card-account-details-outline',
     actionLabel: 'Export vCard',
     advice: 'Open it in any contacts app to add these people.',
   },
   csv: {
     title: 'CSV',
-    description: 'For Excel, Numbers and Google Sheets',
+    description: 'For Excel and other spreadsheets',
     icon: 'table',
     actionLabel: 'Export CSV',
     advice: 'Open it in any spreadsheet app.',
   },
   archive: {
     title: 'Full archive',
-    description: 'A backup of the whole list, for Kithbook',
+    description: 'A backup of the whole list',
     icon: 'archive-outline',
     actionLabel: 'Export archive',
     advice:

@@ -7,12 +7,15 @@ import type { Services } from '../../services/Services';
 
 export type ExportFormat = 'vcard' | 'csv' | 'archive';
 
-export interface ExportFile {
-  format: ExportFormat;
+export interface OutputFile {
   path: string;
   name: string;
   /** In bytes. */
   size: number;
+}
+
+export interface ExportFile extends OutputFile {
+  format: ExportFormat;
 }
 
 export interface ExportCounts {
@@ -50,25 +53,22 @@ export function createDatedName({ adapters }: Services, title: string): string {
   return `${createSafeFileName(title)} ${date}`;
 }
 
-/** Creates the file that `writeContent` fills, or none when it rejects. `baseName` must be a safe file name. */
-export async function createExportFile(
+/** Creates the file that `writeContent` fills, or none when it rejects. `name` must be a safe file name. */
+export async function createOutputFile(
   { adapters: { files }, createId }: Services,
-  format: ExportFormat,
-  baseName: string,
-  writeContent: (writer: FileWriter) => Promise<ExportCounts>,
-): Promise<ExportResult> {
+  name: string,
+  writeContent: (writer: FileWriter) => Promise<void>,
+): Promise<OutputFile> {
   await removeExportFiles(files);
   const directory = `${getExportDirectory(files)}/${createId()}`;
-  const name = `${baseName}.${FILE_TYPES[format].extension}`;
   const path = `${directory}/${name}`;
   try {
     await files.createDirectory(directory);
     await files.writeFile(path, '');
     const writer = new FileWriter(files, path);
-    const counts = await writeContent(writer);
+    await writeContent(writer);
     await writer.flush();
-    const size = await files.getSize(path);
-    return { ...counts, file: { format, path, name, size } };
+    return { path, name, size: await files.getSize(path) };
   } catch (error) {
     await files.removePath(directory);
     throw isDiskFullError(error)
@@ -77,6 +77,21 @@ export async function createExportFile(
         )
       : error;
   }
+}
+
+/** Like `createOutputFile`, with the extension of `format`, for content that reports its counts. */
+export async function createExportFile(
+  services: Services,
+  format: ExportFormat,
+  baseName: string,
+  writeContent: (writer: FileWriter) => Promise<ExportCounts>,
+): Promise<ExportResult> {
+  const name = `${baseName}.${FILE_TYPES[format].extension}`;
+  let counts: ExportCounts = { contactCount: 0, missingPhotoCount: 0 };
+  const file = await createOutputFile(services, name, async writer => {
+    counts = await writeContent(writer);
+  });
+  return { ...counts, file: { ...file, format } };
 }
 
 /** Opens the share sheet. Returns false when the user closes it without sharing. */
