@@ -517,7 +517,7 @@ components:
 
     PullResponse:
       type: object
-      required: [serverTime, latestTag, records, cursor, hasMore, missingPhotos]
+      required: [serverTime, latestTag, records, cursor, hasMore, remainingCount, missingPhotos]
       properties:
         serverTime: { $ref: '#/components/schemas/Timestamp' }
         latestTag: { $ref: '#/components/schemas/LatestTag' }
@@ -529,6 +529,10 @@ components:
           nullable: true
           description: The `since` of the next pull; null while the account has no records.
         hasMore: { type: boolean }
+        remainingCount:
+          type: integer
+          format: int64
+          description: An upper bound of the number of records after this page, for a progress bar.
         missingPhotos: { $ref: '#/components/schemas/MissingPhotos' }
 
     LiveAuthentication:

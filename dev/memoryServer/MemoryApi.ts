@@ -155,6 +155,7 @@ export class MemoryApi {
       records,
       cursor: records.at(-1)?.changeTag ?? since,
       hasMore: records.length < newRecords.length,
+      remainingCount: newRecords.length - records.length,
       ...this.getSyncMetadata(account),
     };
     return { status: 200, body };

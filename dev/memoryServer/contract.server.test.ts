@@ -183,8 +183,8 @@ describe.each([
     const first = await account.api.pullChanges({ limit: 2 });
     const second = await account.api.pullChanges({ since: first.cursor ?? '' });
     expect([first, second]).toMatchObject([
-      { records: [{ id: '1' }, { id: '2' }], hasMore: true },
-      { records: [{ id: '3' }], hasMore: false },
+      { records: [{ id: '1' }, { id: '2' }], hasMore: true, remainingCount: 1 },
+      { records: [{ id: '3' }], hasMore: false, remainingCount: 0 },
     ]);
   });
 

@@ -1,10 +1,12 @@
 import { createContactEdit } from '../../src/domain/contactEdit';
 import { createMethodContent } from '../../src/domain/method';
-import { createDismissedPairWrite } from '../../src/domain/recordWrites';
 import { getContact } from '../../src/repositories/ContactRepository';
 import { deleteContacts } from '../../src/usecases/contacts/DeleteContactsUseCase';
 import { setContactsMarked } from '../../src/usecases/contacts/MarkContactsUseCase';
+import { restoreContacts } from '../../src/usecases/contacts/RestoreContactsUseCase';
 import { saveContact } from '../../src/usecases/contacts/SaveContactUseCase';
+import { dismissPair } from '../../src/usecases/duplicates/DismissDuplicateUseCases';
+import { mergeContacts } from '../../src/usecases/duplicates/MergeContactsUseCase';
 import { deleteContactsPermanently } from '../../src/usecases/purge/DeletePermanentlyUseCase';
 import type { ActionContext } from './ActionContext';
 import type { WeightedActions } from './userActions';
@@ -65,10 +67,8 @@ async function deleteContact(context: ActionContext) {
 }
 
 async function restoreContact(context: ActionContext) {
-  const { id } = await context.pickContact({ isDeleted: true });
-  return context.services.records.write([
-    { type: 'contact', id, patch: { deletedAt: null } },
-  ]);
+  const { id, payload } = await context.pickContact({ isDeleted: true });
+  return restoreContacts(context.services, payload.listId, [id]);
 }
 
 async function eraseContact(context: ActionContext) {
@@ -82,11 +82,13 @@ async function markContact(context: ActionContext) {
   return setContactsMarked(context.services, payload.listId, [id], isMarked);
 }
 
-async function dismissPair(context: ActionContext) {
+async function mergeDuplicates(context: ActionContext) {
+  return mergeContacts(context.services, (await context.pickContactPair()).ids);
+}
+
+async function dismissDuplicates(context: ActionContext) {
   const { listId, ids } = await context.pickContactPair();
-  return context.services.records.write([
-    createDismissedPairWrite(listId, ids),
-  ]);
+  return dismissPair(context.services, listId, ids);
 }
 
 export const CONTACT_ACTIONS: WeightedActions = {
@@ -97,5 +99,6 @@ export const CONTACT_ACTIONS: WeightedActions = {
   restoreContact: [5, restoreContact],
   eraseContact: [5, eraseContact],
   markContact: [3, markContact],
-  dismissPair: [2, dismissPair],
+  mergeDuplicates: [5, mergeDuplicates],
+  dismissDuplicates: [2, dismissDuplicates],
 };

@@ -128,4 +128,5 @@ export const pullResponseSchema: SchemaOf<'PullResponse'> = z.object({
   records: z.array(storedRecordSchema),
   cursor: z.string().nullable(),
   hasMore: z.boolean(),
+  remainingCount: z.number(),
 });

@@ -76,8 +76,8 @@ export class AccountManager {
   /** Works offline, and keeps all data on this device. */
   async signOut(): Promise<void> {
     const session = this.engine.getSession();
+    await this.engine.endSession();
     if (session) {
-      await this.engine.endSession(session);
       this.revokeSession(session);
     }
   }
@@ -93,20 +93,19 @@ export class AccountManager {
         .deleteAccount()
         .catch(async error => {
           if (isApiFailure(error, 'unauthorized')) {
-            await this.engine.endSession(session, { isExpired: true });
+            await this.engine.expireSession(session);
           }
           throw error;
         }),
     );
-    await this.engine.endSession(session);
-    // The closing socket can make a sync meet the 401 first.
-    this.engine.statusStore.updateStatus({ isSessionExpired: false });
+    await this.engine.endSession();
   }
 
   /** Saves the address. Another address than the session's signs out first. */
   async setServerUrl(text: string): Promise<void> {
     const serverUrl = this.requireServerUrl(text);
-    if (this.engine.getSession()?.serverUrl !== serverUrl) {
+    const session = this.engine.getSession();
+    if (session && session.serverUrl !== serverUrl) {
       await this.signOut();
     }
     await setSyncValue(this.engine.services.database, 'serverUrl', serverUrl);

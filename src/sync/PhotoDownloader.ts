@@ -11,6 +11,8 @@ const CONCURRENT_DOWNLOADS = 3;
 
 /** Downloads the photos that records reference and this device lacks. It searches for them once, then follows commits. */
 export class PhotoDownloader {
+  /** Whether a photo was queued since the last attempt began. */
+  hasNewPhotos = false;
   private readonly queuedRefs = new Set<string>();
   private hasSearched = false;
 
@@ -24,12 +26,14 @@ export class PhotoDownloader {
       const photoRef = getPhotoRef(type, payload);
       if (photoRef && photoRef !== getPhotoRef(type, previousPayload)) {
         this.queuedRefs.add(photoRef);
+        this.hasNewPhotos = true;
       }
     }
   }
 
   /** Returns false when some photos are left for a later attempt. */
   async downloadMissingPhotos(): Promise<boolean> {
+    this.hasNewPhotos = false;
     if (!this.hasSearched) {
       await this.queueMissingPhotos();
       this.hasSearched = true;

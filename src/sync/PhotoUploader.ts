@@ -1,3 +1,4 @@
+import shuffle from 'lodash/shuffle';
 import type { ApiSchemas } from '../api/responseSchemas';
 import type { Commit } from '../database/RecordWriter';
 import type { Envelope } from '../domain/record';
@@ -84,8 +85,9 @@ export class PhotoUploader {
       }
       const pendingRefs = missingRefs.filter(ref => heldRefs.has(ref));
       onCountChange(pendingRefs.length);
+      // The random order keeps a photo that always times out from blocking the others.
       const photos = await this.readPhotos(
-        pendingRefs.filter(photoRef => !attemptedRefs.has(photoRef)),
+        shuffle(pendingRefs.filter(photoRef => !attemptedRefs.has(photoRef))),
         this.sizer.getLimits().maxBytes,
       );
       if (photos.length === 0) {

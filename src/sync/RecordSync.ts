@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/ApiClient';
 import { isApiFailure } from '../api/ApiError';
-import { hasSendableRecords } from '../repositories/sync/PendingRepository';
+import { countSendableRecords } from '../repositories/sync/PendingRepository';
 import { resetSyncPosition } from '../repositories/sync/SyncStateRepository';
 import type { Services } from '../services/Services';
 import { purgeAfterPull } from '../usecases/purge/PurgeExpiredUseCase';
@@ -42,7 +42,7 @@ export class RecordSync {
     for (let round = 0; round < MAX_ROUNDS; round += 1) {
       try {
         await this.runRound();
-        if (!(await hasSendableRecords(database))) {
+        if ((await database.read(countSendableRecords)) === 0) {
           return true;
         }
       } catch (error) {

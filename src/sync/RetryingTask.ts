@@ -4,6 +4,7 @@ import { BackoffRange, getRetryDelayMs } from './backoff';
 export class RetryingTask {
   private failureCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private scheduledAt = Infinity;
   private currentRun: Promise<void> | null = null;
   private nextRun: Promise<void> | null = null;
   private isStopped = false;
@@ -30,18 +31,20 @@ export class RetryingTask {
       this.currentRun = null;
       this.failureCount = isComplete ? 0 : this.failureCount + 1;
       if (!isComplete) {
-        this.clearTimer();
         this.schedule(getRetryDelayMs(this.failureCount, this.backoffRange));
       }
     });
     return this.currentRun;
   }
 
-  /** Runs after `delayMs`, unless a run or a retry is already scheduled. */
+  /** Runs after `delayMs`, unless an earlier run is scheduled. */
   schedule(delayMs: number): void {
-    if (!this.isStopped) {
-      this.timer ??= setTimeout(() => {
-        this.timer = undefined;
+    const runAt = Date.now() + delayMs;
+    if (!this.isStopped && runAt < this.scheduledAt) {
+      clearTimeout(this.timer);
+      this.scheduledAt = runAt;
+      this.timer = setTimeout(() => {
+        this.clearTimer();
         this.run();
       }, delayMs);
     }
@@ -60,6 +63,6 @@ export class RetryingTask {
 
   private clearTimer(): void {
     clearTimeout(this.timer);
-    this.timer = undefined;
+    this.scheduledAt = Infinity;
   }
 }

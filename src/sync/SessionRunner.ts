@@ -32,7 +32,8 @@ export class SessionRunner {
   private readonly photoDownloader: PhotoDownloader;
   private readonly liveUpdates: LiveUpdates;
   private readonly recordTask: RetryingTask;
-  private readonly photoTasks: RetryingTask[];
+  private readonly uploadTask: RetryingTask;
+  private readonly downloadTask: RetryingTask;
   private isRequestedByUser = true;
 
   constructor(
@@ -53,15 +54,15 @@ export class SessionRunner {
     );
     this.recordTask = new RetryingTask(() => this.attemptSync(), timings);
     // A failed transfer is retried, and a cause that persists also shows in the next sync of records.
-    this.photoTasks = [
-      () =>
-        photoUploader.uploadMissingPhotos(pendingPhotoCount =>
-          this.updateStatus({ pendingPhotoCount }),
-        ),
-      () => this.photoDownloader.downloadMissingPhotos(),
-    ].map(
-      transfer =>
-        new RetryingTask(() => transfer().catch(() => false), timings),
+    const createTransferTask = (transfer: () => Promise<boolean>) =>
+      new RetryingTask(() => transfer().catch(() => false), timings);
+    this.uploadTask = createTransferTask(() =>
+      photoUploader.uploadMissingPhotos(pendingPhotoCount =>
+        this.updateStatus({ pendingPhotoCount }),
+      ),
+    );
+    this.downloadTask = createTransferTask(() =>
+      this.photoDownloader.downloadMissingPhotos(),
     );
     this.liveUpdates = new LiveUpdates(
       services.adapters.sockets,
@@ -100,7 +101,13 @@ export class SessionRunner {
     this.photoUploader.trackCommit(commit);
     this.photoDownloader.trackCommit(commit);
     if (commit.hasLocalWrites) {
-      this.recordTask.schedule(this.environment.timings.writeDelayMs);
+      const { statusStore, timings } = this.environment;
+      // An import commits many times a second, which must not repeat a failing request as often.
+      this.recordTask.schedule(
+        statusStore.getStatus().failure
+          ? timings.minRetryDelayMs
+          : timings.writeDelayMs,
+      );
     }
   }
 
@@ -109,7 +116,9 @@ export class SessionRunner {
     this.abortController.abort();
     this.liveUpdates.disconnect();
     await Promise.all(
-      [this.recordTask, ...this.photoTasks].map(task => task.stop()),
+      [this.recordTask, this.uploadTask, this.downloadTask].map(task =>
+        task.stop(),
+      ),
     );
   }
 
@@ -133,7 +142,11 @@ export class SessionRunner {
       const lastSyncedAt = services.adapters.clock.now();
       await setSyncValue(services.database, 'lastSyncedAt', lastSyncedAt);
       outcome = { failure: null, lastSyncedAt };
-      this.photoTasks.forEach(task => task.run());
+      this.uploadTask.run();
+      // Photos that the server lacks are not requested again on every sync.
+      if (isRequestedByUser || failure || this.photoDownloader.hasNewPhotos) {
+        this.downloadTask.run();
+      }
     } catch (error) {
       if (isApiFailure(error, 'unauthorized')) {
         this.environment.onUnauthorized();

@@ -166,6 +166,18 @@ test('a 401 signs out and keeps the pending records for the next sign-in', async
   await expectUpload();
 });
 
+test('the loss of a session is still shown after a restart', async () => {
+  const device = await startSignedInDevice();
+  getServer().switches.refuse = 401;
+  await device.engine.syncNow();
+  await device.engine.stop();
+  const restarted = await startDevice(device.services);
+  expect(restarted.status).toMatchObject({
+    email: null,
+    isSessionExpired: true,
+  });
+});
+
 describe('a 4xx on a record', () => {
   const invalidId = 'é';
 
@@ -212,7 +224,7 @@ test('a large first sync reports its progress', async () => {
   expect(device.statusHistory.map(status => status.progress)).toContainEqual({
     direction: 'download',
     completedCount: 2000,
-    totalCount: null,
+    totalCount: 2500,
   });
 });
 

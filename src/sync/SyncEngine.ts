@@ -78,16 +78,17 @@ export class SyncEngine {
     });
   }
 
-  /** Ends `session` on this device, unless another has replaced it. Every record stays. */
-  endSession(session: Session, { isExpired = false } = {}): Promise<void> {
+  /** Ends the session on this device. Every record stays. */
+  endSession(): Promise<void> {
+    return this.runTransition(() => this.closeSession({ isExpired: false }));
+  }
+
+  /** Ends `session`, which the server has refused, unless it has ended already. */
+  expireSession(session: Session): Promise<void> {
     return this.runTransition(async () => {
       if (this.getSession() === session) {
-        await this.stopRunner();
-        this.statusStore.updateStatus({
-          ...SIGNED_OUT_STATUS,
-          isSessionExpired: isExpired,
-        });
-        await clearSession(this.services);
+        // If the token cannot be removed, the next start gets the same 401.
+        await this.closeSession({ isExpired: true }).catch(() => undefined);
       }
     });
   }
@@ -99,6 +100,15 @@ export class SyncEngine {
     return result;
   }
 
+  private async closeSession({ isExpired }: { isExpired: boolean }) {
+    await this.stopRunner();
+    this.statusStore.updateStatus({
+      ...SIGNED_OUT_STATUS,
+      isSessionExpired: isExpired,
+    });
+    await clearSession(this.services, { isExpired });
+  }
+
   private async restoreSession(): Promise<void> {
     // The keychain fails while the device is locked. The return to the foreground reads it again.
     const session = await loadSession(this.services).catch(() => undefined);
@@ -106,8 +116,13 @@ export class SyncEngine {
     await this.loadStatus(session ?? null);
     if (session) {
       this.startRunner(session);
-    } else if (session === null) {
-      await clearSession(this.services);
+    } else if (
+      session === null &&
+      this.statusStore.getStatus().isSessionExpired
+    ) {
+      await clearSession(this.services, { isExpired: true }).catch(
+        () => undefined,
+      );
     }
   }
 
@@ -120,7 +135,8 @@ export class SyncEngine {
       isSyncing: session !== null,
       email: session?.email ?? null,
       lastEmail: account?.email ?? null,
-      isSessionExpired: !session && !!account?.isSignedIn,
+      isSessionExpired:
+        !session && !!(account?.isSignedIn || account?.isExpired),
       serverUrl:
         session?.serverUrl ??
         (await getSyncValue(database, 'serverUrl')) ??
@@ -139,10 +155,7 @@ export class SyncEngine {
         statusStore,
         statusCounter,
         isOnline: () => this.isOnline,
-        onUnauthorized: () => {
-          // If the token cannot be removed, the next start gets the same 401.
-          this.endSession(session, { isExpired: true }).catch(() => undefined);
-        },
+        onUnauthorized: () => this.expireSession(session),
       },
       session,
     );

@@ -40,6 +40,7 @@ export async function pullRecords(
       return page.serverTime;
     }
     completedCount += page.records.length;
-    onProgress({ direction: 'download', completedCount, totalCount: null });
+    const totalCount = completedCount + page.remainingCount;
+    onProgress({ direction: 'download', completedCount, totalCount });
   }
 }

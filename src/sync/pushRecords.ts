@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import { ApiError, isApiFailure } from '../api/ApiError';
 import {
-  countPendingRecords,
+  countSendableRecords,
   getPendingBatch,
   PendingRecord,
 } from '../repositories/sync/PendingRepository';
@@ -68,7 +68,7 @@ export async function pushRecords(
   sizer: BatchSizer,
 ): Promise<ApiError | null> {
   const { database } = dependencies.services;
-  const totalCount = await countPendingRecords(database);
+  const totalCount = await database.read(countSendableRecords);
   let completedCount = 0;
   let afterRowId = 0;
   let deferredError: ApiError | null = null;

@@ -55,21 +55,24 @@ export async function saveSession(
       email,
       serverUrl,
       isSignedIn: true,
+      isExpired: false,
     });
   });
 }
 
 /** Forgets the token. Records, tags and the account stay, so signing in again resumes. */
-export async function clearSession({
-  adapters,
-  database,
-}: Services): Promise<void> {
+export async function clearSession(
+  { adapters, database }: Services,
+  { isExpired = false } = {},
+): Promise<void> {
   const account = await getSyncValue(database, 'syncAccount');
-  if (account?.isSignedIn) {
-    await adapters.secrets.removeSecret('session');
-    await setSyncValue(database, 'syncAccount', {
-      ...account,
-      isSignedIn: false,
-    });
-  }
+  // Either of the two ends the session, so a full disk or a locked keychain cannot keep it.
+  await Promise.all([
+    adapters.secrets.removeSecret('session'),
+    setSyncValue(
+      database,
+      'syncAccount',
+      account && { ...account, isSignedIn: false, isExpired },
+    ),
+  ]);
 }

@@ -4,8 +4,7 @@ export interface SyncProgress {
   direction: 'upload' | 'download';
   /** Records, of which a contact has several. */
   completedCount: number;
-  /** Null when unknown. */
-  totalCount: number | null;
+  totalCount: number;
 }
 
 export interface SyncStatus {

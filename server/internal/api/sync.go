@@ -27,11 +27,12 @@ type pushResponse struct {
 
 // pullMetadata is the PullResponse schema without its records.
 type pullMetadata struct {
-	ServerTime    int64       `json:"serverTime"`
-	LatestTag     records.Tag `json:"latestTag"`
-	Cursor        records.Tag `json:"cursor"`
-	HasMore       bool        `json:"hasMore"`
-	MissingPhotos []string    `json:"missingPhotos"`
+	ServerTime     int64       `json:"serverTime"`
+	LatestTag      records.Tag `json:"latestTag"`
+	Cursor         records.Tag `json:"cursor"`
+	HasMore        bool        `json:"hasMore"`
+	RemainingCount int64       `json:"remainingCount"`
+	MissingPhotos  []string    `json:"missingPhotos"`
 }
 
 func (s *Server) pushChanges(c *gin.Context) {
@@ -104,7 +105,7 @@ func (s *Server) buildPullBody(ctx context.Context, userID uuid.UUID, since, see
 	if err != nil {
 		return nil, err
 	}
-	metadata, err := json.Marshal(pullMetadata{s.Now().UnixMilli(), page.LatestTag, page.Cursor, page.HasMore, missingPhotos})
+	metadata, err := json.Marshal(pullMetadata{s.Now().UnixMilli(), page.LatestTag, page.Cursor, page.HasMore, page.RemainingCount, missingPhotos})
 	if err != nil {
 		return nil, err
 	}

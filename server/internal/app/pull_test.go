@@ -37,6 +37,7 @@ func TestPagesContinueInsideAPushAndIncludeLaterEdits(t *testing.T) {
 
 	assert.Equal(t, []string{"a", "b", "c", "a"}, listIDs(first.Records, second.Records))
 	assert.Equal(t, []bool{true, false}, []bool{first.HasMore, second.HasMore})
+	assert.Equal(t, []int64{1, 0}, []int64{first.RemainingCount, second.RemainingCount})
 }
 
 func TestPullWithoutChangesKeepsTheCursor(t *testing.T) {

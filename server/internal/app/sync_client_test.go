@@ -52,6 +52,7 @@ type pushReply struct {
 type pullReply struct {
 	LatestTag, Cursor string
 	HasMore           bool
+	RemainingCount    int64
 	Records           []storedRecord
 	MissingPhotos     []string
 }

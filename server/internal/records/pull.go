@@ -24,6 +24,8 @@ type Page struct {
 	Cursor      Tag
 	LatestTag   Tag
 	HasMore     bool
+	// RemainingCount is an upper bound: it includes versions that were replaced since.
+	RemainingCount int64
 }
 
 // Pull returns up to limit records stored after since. seenTag is the newest tag that the
@@ -46,6 +48,7 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, since, seenTag Tag
 		return Page{}, fmt.Errorf("pull records: %w", err)
 	}
 	page.HasMore = page.Cursor != page.LatestTag
+	page.RemainingCount = page.LatestTag.sequence - page.Cursor.sequence
 	return page, nil
 }
 

@@ -12,12 +12,14 @@ import { describeSavedChanges, describeSyncStatus } from './describeSyncStatus';
 function useStatusNotice(): BannerProps | null {
   const navigation = useNavigation();
   const locale = useLocale();
-  const { status, state } = useSync();
+  const { status, state, signOut } = useSync();
   const { icon, label, detail } = describeSyncStatus(status, locale);
   const notice = { icon, title: label, message: detail };
   if (status.isSessionExpired) {
     const onPress = () => navigation.navigate('SignIn');
-    return { ...notice, action: { label: 'Sign in', onPress } };
+    // The notice returns at the next start when the dismissal cannot be saved.
+    const onDismiss = () => signOut().catch(() => undefined);
+    return { ...notice, action: { label: 'Sign in', onPress }, onDismiss };
   }
   if (status.failure === 'offline') {
     return {

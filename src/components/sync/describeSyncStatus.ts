@@ -34,7 +34,7 @@ export function describeSavedChanges(
 }
 
 function describeSyncing({ progress }: SyncStatus): SyncStatusDescription {
-  const fraction = progress?.totalCount
+  const fraction = progress
     ? progress.completedCount / progress.totalCount
     : undefined;
   const verb = progress?.direction === 'upload' ? 'Uploading' : 'Downloading';

@@ -160,11 +160,9 @@ export async function countRejectedRecords(sql: SqlExecutor): Promise<number> {
   return recordCount;
 }
 
-export async function hasSendableRecords(sql: SqlExecutor): Promise<boolean> {
-  const rows = await sql.query(
-    'SELECT 1 FROM records WHERE pending = 1 AND sync_error IS NULL LIMIT 1',
-  );
-  return rows.length > 0;
+/** Returns the number of pending records that are not rejected. */
+export async function countSendableRecords(sql: SqlExecutor): Promise<number> {
+  return (await countPendingRecords(sql)) - (await countRejectedRecords(sql));
 }
 
 /** Returns the records that the server refused, in no defined order. */

@@ -11,6 +11,8 @@ export interface SyncAccount {
   email: string;
   serverUrl: string;
   isSignedIn: boolean;
+  /** True from the loss of a session until the user signs in or out. */
+  isExpired: boolean;
 }
 
 export interface SyncPosition {
