@@ -52,6 +52,7 @@ const TIME_SUFFIX =
 const NUMERIC_DATE =
   /^(\d{1,4})(?:[./ -]|\. |年)(\d{1,2})(?:[./ -]|\. |月)(\d{1,4})[.日]?$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
+const WEEKDAY = /^([^\d\s]+,|(mon|tue|wed|thu|fri|sat|sun)[a-z]*) /;
 const MAX_DATE_LENGTH = 60;
 
 /** Returns the year, month and day of `text` as written. */
@@ -74,16 +75,16 @@ function splitDate(
   }
   const foldedText = foldText(text);
   const monthsByName = getMonthsByName(conventions.languageTag);
-  // The last name wins, because a weekday before it can spell a month.
-  const month = (foldedText.match(MONTH_WORD) ?? [])
-    .map(word => monthsByName.get(word))
-    .filter(Boolean)
-    .pop();
+  const [monthName = '', ...otherWords] =
+    foldedText.replace(WEEKDAY, '').match(MONTH_WORD) ?? [];
+  const month = monthsByName.get(monthName);
   const numbers = foldedText.match(/\d+/g) ?? [];
+  // Another word, or a sign of doubt, says more than the date does.
   if (
     !month ||
+    otherWords.length > 0 ||
     numbers.length !== 2 ||
-    /[?~]|\b(about|around|before|after|circa|or)\b/.test(foldedText)
+    /[?~]/.test(text)
   ) {
     return null;
   }

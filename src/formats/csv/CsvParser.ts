@@ -3,6 +3,8 @@ import Papa from 'papaparse';
 /** A quoted cell that is still open after this many characters is taken for a stray quote. */
 export const MAX_ROW_LENGTH = 2 * 1024 * 1024;
 
+type QuotingError = 'strayQuote' | 'openCell';
+
 /** Splits a line whose quotes are unbalanced at every `delimiter`. */
 function splitMalformedLine(line: string, delimiter: string): string[] {
   return line.split(delimiter).map(cell => cell.replace(/^"([^"]*)"$/, '$1'));
@@ -20,26 +22,41 @@ export class CsvParser {
   parseLines(lines: string, isLast: boolean): string[][] {
     this.pendingText += lines;
     const rows: string[][] = [];
+    let windowLength = this.pendingText.length;
     while (this.pendingText !== '') {
-      const hasStrayQuote = this.takeRows(rows);
-      const isOpenCell =
-        !hasStrayQuote && !isLast && this.pendingText.length < MAX_ROW_LENGTH;
-      if (this.pendingText === '' || isOpenCell) {
+      const windowEnd =
+        this.pendingText.indexOf('\n', windowLength) + 1 ||
+        this.pendingText.length;
+      const isWholeText = windowEnd === this.pendingText.length;
+      const error = this.takeRows(rows, this.pendingText.slice(0, windowEnd));
+      if (error === null || (error === 'openCell' && !isWholeText)) {
+        windowLength = 2 * windowEnd;
+      } else if (
+        error === 'openCell' &&
+        !isLast &&
+        this.pendingText.length < MAX_ROW_LENGTH
+      ) {
         break;
+      } else {
+        const lineEnd = this.pendingText.indexOf('\n');
+        rows.push(
+          splitMalformedLine(
+            this.pendingText.slice(0, lineEnd),
+            this.delimiter,
+          ),
+        );
+        this.pendingText = this.pendingText.slice(lineEnd + 1);
+        // The parser searches all of its input for a closing quote, so many stray ones would take quadratic time.
+        windowLength = 0;
       }
-      const endIndex = this.pendingText.indexOf('\n');
-      const line = this.pendingText.slice(0, endIndex);
-      rows.push(splitMalformedLine(line, this.delimiter));
-      this.pendingText = this.pendingText.slice(endIndex + 1);
     }
     return rows;
   }
 
-  /** Moves rows from `pendingText` to `rows` up to a quoting error. Returns whether that is a stray quote. */
-  private takeRows(rows: string[][]): boolean {
-    const text = this.pendingText;
+  /** Moves the rows of `text`, the start of `pendingText`, to `rows` up to a quoting error, which it returns. */
+  private takeRows(rows: string[][], text: string): QuotingError | null {
     let endIndex = 0;
-    let hasStrayQuote = false;
+    let quotingError: QuotingError | null = null;
     Papa.parse<string[]>(text, {
       delimiter: this.delimiter,
       newline: '\n',
@@ -51,7 +68,8 @@ export class CsvParser {
             errors.every(error => error.code === 'InvalidQuotes') &&
             text.indexOf('\n', endIndex) === meta.cursor - 1);
         if (!isIntact) {
-          hasStrayQuote = errors[0].code === 'InvalidQuotes';
+          quotingError =
+            errors[0].code === 'InvalidQuotes' ? 'strayQuote' : 'openCell';
           parser.abort();
         } else if (endIndex < text.length) {
           rows.push(cells);
@@ -60,7 +78,7 @@ export class CsvParser {
         }
       },
     });
-    this.pendingText = text.slice(endIndex);
-    return hasStrayQuote;
+    this.pendingText = this.pendingText.slice(endIndex);
+    return quotingError;
   }
 }

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import maxBy from 'lodash/maxBy';
 import { isValidEmail } from '../../domain/method';
-import { isBlank } from '../../domain/text';
+import { extractDigits, isBlank } from '../../domain/text';
 import { normalizeLineEndings } from '../text/LineBuffer';
 import { CsvParser } from './CsvParser';
 import { unescapeFormula } from './formulaEscaping';
@@ -19,7 +19,9 @@ export interface CsvLayout {
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_LEADING_ROWS = 30;
 const MAX_HEAD_LINES = 100;
-const PHONE_NUMBER = /^\+?[\d\s().-]{9,}$/;
+const PHONE_NUMBER = /^\+?[\d\s().-]+$/;
+/** One more than a date has. */
+const MIN_PHONE_DIGITS = 9;
 
 export function cleanCell(cell: string): string {
   return cell === '' ? cell : unescapeFormula(cell.trim()).trim();
@@ -29,11 +31,9 @@ function countFilledCells(row: string[]): number {
   return row.filter(cell => !isBlank(cell)).length;
 }
 
-function hasContactData(row: string[]): boolean {
-  return row.some(
-    cell =>
-      isValidEmail(cell) ||
-      (PHONE_NUMBER.test(cell) && !/^\d{4}-\d\d-\d\d$/.test(cell)),
+function isPhoneNumber(cell: string): boolean {
+  return (
+    PHONE_NUMBER.test(cell) && extractDigits(cell).length >= MIN_PHONE_DIGITS
   );
 }
 
@@ -44,25 +44,27 @@ function countKnownHeaders(row: string[]): number {
   return new Set(knownHeaders).size;
 }
 
-/** The header is the row with the most known headers above the first record, else the first wide row. */
+/** The header is the first row with enough known headers, else the first wide row unless that is a record. */
 function evaluateDelimiter(rows: string[][], delimiter: string) {
   const cellCounts = rows.map(countFilledCells);
-  const maxCellCount = Math.max(1, ...cellCounts);
-  const firstWideIndex = Math.max(
-    cellCounts.findIndex(count => count * 2 > maxCellCount),
-    0,
+  const scores = rows.map(countKnownHeaders);
+  // One or two known words also occur in a title, such as "Notes:", and in a record, such as "Mobile".
+  const knownIndex = scores.findIndex(
+    (score, index) =>
+      score > 2 ||
+      (score === 2 &&
+        (cellCounts[index] === 2 ||
+          cellCounts
+            .slice(0, index)
+            .every(count => count < cellCounts[index]))),
   );
-  const firstRecordIndex = rows.findIndex(
-    (row, index) => index >= firstWideIndex && hasContactData(row),
-  );
-  const scores = rows
-    .slice(0, firstRecordIndex < 0 ? rows.length : firstRecordIndex)
-    .map(countKnownHeaders)
-    // One known word is also a title such as "Notes:", or a cell such as "Mobile".
-    .map((score, index) => (score > 1 || index === firstWideIndex ? score : 0));
-  const score = Math.max(0, ...scores);
-  const headerIndex = score > 0 ? scores.indexOf(score) : firstWideIndex;
-  const hasHeader = headerIndex !== firstRecordIndex;
+  const maxCellCount = Math.max(...cellCounts);
+  const wideIndex = cellCounts.findIndex(count => count * 2 > maxCellCount);
+  const headerIndex = knownIndex >= 0 ? knownIndex : Math.max(wideIndex, 0);
+  const hasHeader =
+    knownIndex >= 0 ||
+    !rows[headerIndex]?.some(cell => isValidEmail(cell) || isPhoneNumber(cell));
+  const score = hasHeader ? scores[headerIndex] ?? 0 : 0;
   const width = rows[headerIndex]?.length ?? 0;
   const equalWidthCount = rows.filter(row => row.length === width).length;
   const layout: CsvLayout = {

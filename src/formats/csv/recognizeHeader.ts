@@ -64,7 +64,7 @@ function recognizeMethod(headerWords: string[]): MethodMapping | null {
     return null;
   }
   const label =
-    location && device
+    location && /^(Fax|Mobile|Pager)$/.test(device)
       ? `${location} ${device.toLowerCase()}`
       : location || device;
   const [kind, part] = match;

@@ -18,6 +18,8 @@ const NO_DATE = /^[0./-]*$/;
 /** Apple writes the year 1604, and some Android versions 0000, for a birthday without a year. */
 const DATE_WITHOUT_YEAR = /^(?:--|(?:1604|0000)-?)(\d\d)-?(\d\d)(?:T|$)/;
 
+const NAMED_ADDRESS = /(?:^|[,;\n])[^;<>@\n]{0,100}<([^<>]*)>/g;
+
 export function addDetail(
   contact: ImportedContact,
   label: string,
@@ -66,8 +68,9 @@ export function addBirthdayParts(
 /** Returns the addresses of "a@example.com; Bo <b@example.com>", or none when one of them is invalid. */
 function parseEmailList(text: string): string[] {
   const addresses = text
+    .replace(NAMED_ADDRESS, ';$1')
     .split(/[,;\n]/)
-    .map(part => (/<([^<>]*)>/.exec(part)?.[1] ?? part).trim())
+    .map(part => part.trim())
     .filter(address => address !== '');
   return addresses.every(isValidEmail) ? addresses : [];
 }

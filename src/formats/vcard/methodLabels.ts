@@ -26,7 +26,7 @@ function formatType(type: string): string {
     type,
   )?.[1];
   if (customLabel !== undefined) {
-    return /QUOTED-PRINTABLE,[ -~]*$/i.test(type)
+    return /^[ -~]*$/.test(type) && /QUOTED-PRINTABLE/i.test(type)
       ? decodeByteString(decodeQuotedPrintable(customLabel), DEFAULT_ENCODING)
       : customLabel;
   }

@@ -1,11 +1,11 @@
 // Properties for which Kithbook has no field become labelled lines of the notes.
 import capitalize from 'lodash/capitalize';
-import { joinParts } from '../../domain/text';
+import trim from 'lodash/trim';
 import { addDetail, formatDateWithoutYear } from '../records/addValues';
 import type { ImportedContact } from '../records/ImportRecord';
 
 import type { PropertyHead } from './propertyHead';
-import { splitValue } from './valueText';
+import { splitValue, unescapeValue } from './valueText';
 
 /** Bookkeeping of the program that wrote the card. */
 const IGNORED_PROPERTY =
@@ -69,7 +69,7 @@ export function readDetail(
     );
     return;
   }
-  const text = joinParts(components, /\s/.test(value) ? '; ' : ';');
+  const text = trim(unescapeValue(value, isLegacy), '; ');
   const isDate = /DATE|ANNIVERSARY/.test(head.name);
   addDetail(contact, label, (isDate && formatDateWithoutYear(text)) || text);
 }

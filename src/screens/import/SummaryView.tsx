@@ -68,17 +68,18 @@ export function SummaryView({
   const footer =
     listId !== null && addedCount > 0 ? (
       <>
-        <Button
-          size="large"
-          label="Show contacts"
-          onPress={() => onShowList(listId)}
-        />
+        {/* Undo is above, so that a double tap on the previous step's button cannot reach it. */}
         <Button
           variant="plain"
           icon="undo-variant"
           label="Undo import"
           isLoading={flow.task.progress !== null}
           onPress={() => flow.undo(step)}
+        />
+        <Button
+          size="large"
+          label="Show contacts"
+          onPress={() => onShowList(listId)}
         />
       </>
     ) : (

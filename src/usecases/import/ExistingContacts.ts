@@ -34,6 +34,7 @@ function createFingerprint(contact: ContactContent): string {
 
 /** The contacts that a list had before an import, without the deleted ones. */
 export class ExistingContacts {
+  count = 0;
   private readonly systemContactIds = new Set<string | null>();
   private readonly byFingerprint = new Map<
     string,
@@ -64,14 +65,14 @@ export class ExistingContacts {
   }
 
   /** Returns whether skipping `content` loses nothing: an equal contact has all of its groups, and a photo if it has one. */
-  hasIdenticalContact(content: ContactContent): boolean {
+  hasIdenticalContact(content: ContactContent, hasPhoto: boolean): boolean {
     const matches =
       this.byFingerprint.size > 0
         ? this.byFingerprint.get(createFingerprint(content))
         : undefined;
     return (matches ?? []).some(
       ({ groupIds, photoRef }) =>
-        (content.photoRef === null || photoRef !== null) &&
+        (!hasPhoto || photoRef !== null) &&
         content.groupIds.every(id => groupIds.includes(id)),
     );
   }
@@ -81,6 +82,7 @@ export class ExistingContacts {
     const matches = this.byFingerprint.get(fingerprint) ?? [];
     matches.push({ groupIds: contact.groupIds, photoRef: contact.photoRef });
     this.byFingerprint.set(fingerprint, matches);
+    this.count += 1;
     this.systemContactIds.add(contact.systemContactId);
   }
 }

@@ -3,7 +3,7 @@ import type { ColumnMapping } from '../../formats/csv/ColumnMapping';
 import { createRowReader } from '../../formats/csv/createRowReader';
 import { CsvReader } from '../../formats/csv/CsvReader';
 import { readCard } from '../../formats/vcard/readCard';
-import { VcardParser } from '../../formats/vcard/VcardParser';
+import { Card, VcardParser } from '../../formats/vcard/VcardParser';
 import type { Services } from '../../services/Services';
 import type { ImportSummary } from './ImportSummary';
 import { parseFile } from './parseFile';
@@ -28,24 +28,23 @@ export function importVcard(
   options: ImportOptions = {},
   control: TaskControl = {},
 ): Promise<ImportSummary> {
-  let cardCount = 0;
   const source: ImportSource = {
     ...describeSource(preview),
     fields: preview.fields,
     hasBirthdays: preview.hasBirthdays,
-    readRecords: onRecords =>
-      parseFile(
+    readRecords(onRecords) {
+      let cardCount = 0;
+      const readNextCard = (card: Card) => {
+        cardCount += 1;
+        return { record: readCard(card), location: `Card ${cardCount}` };
+      };
+      return parseFile(
         services.adapters.files,
         preview.file.path,
         new VcardParser(preview.encoding),
-        cards =>
-          onRecords(
-            cards.map(card => {
-              cardCount += 1;
-              return { record: readCard(card), location: `Card ${cardCount}` };
-            }),
-          ),
-      ),
+        cards => onRecords(cards.map(readNextCard)),
+      );
+    },
   };
   return runImport(services, source, options, control);
 }

@@ -20,7 +20,7 @@ import type {
 import type { ImportWriter, PendingContact } from './ImportWriter';
 
 /** Bounds the time for which one transaction occupies the JavaScript thread and the database. */
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 400;
 const MAX_BATCH_LENGTH = 500_000;
 const MAX_REPORTED_LENGTH = 200;
 
@@ -122,7 +122,10 @@ export class ImportJob {
     if (sizeProblem !== null) {
       return sizeProblem;
     }
-    if (shouldSkipIdentical && existingContacts.hasIdenticalContact(content)) {
+    if (
+      shouldSkipIdentical &&
+      existingContacts.hasIdenticalContact(content, photoRef !== null)
+    ) {
       return 'identical';
     }
     this.batchLength += content.notesRich.length;

@@ -1,8 +1,10 @@
+import { hasRequiredName } from '../../domain/contact';
 import { UserError } from '../../domain/errors';
+import { LIMITS } from '../../domain/limits';
 import { createUniqueName } from '../../domain/names';
 import { createValueConventions } from '../../domain/parseCustomValue';
 import type { DateOrder } from '../../domain/parseDate';
-import type { TaskControl } from '../../domain/progress';
+import { reportProgress, TaskControl } from '../../domain/progress';
 import { BIRTHDAY_FIELD } from '../../formats/records/addValues';
 import type { FieldDefinition } from '../../formats/records/ImportRecord';
 import {
@@ -69,6 +71,50 @@ async function prepareSchema(
   return createSchema(source.fields);
 }
 
+function createConverter(
+  { adapters }: Services,
+  schema: ImportSchema,
+  { dateOrder }: ImportOptions,
+): ContactConverter {
+  const now = adapters.clock.now();
+  const conventions = createValueConventions(adapters.locale, now);
+  conventions.dateOrder = dateOrder ?? conventions.dateOrder;
+  return new ContactConverter(schema, conventions, new Date(now).getFullYear());
+}
+
+/** Reads all of `source`, writing nothing, and returns the number of its contacts that the list lacks. */
+async function countNewContacts(
+  services: Services,
+  source: ImportSource,
+  options: ImportOptions,
+  existingContacts: ExistingContacts,
+  { signal }: TaskControl,
+): Promise<number> {
+  const converter = createConverter(
+    services,
+    await prepareSchema(services, source, options.listId),
+    options,
+  );
+  let contactCount = 0;
+  await source.readRecords(async records => {
+    reportProgress({ signal }, 0, 1);
+    contactCount += records.filter(
+      ({ record }) =>
+        record.type === 'contact' &&
+        hasRequiredName(record) &&
+        !existingContacts.hasSystemContact(record.systemContactId) &&
+        !(
+          options.shouldSkipIdentical &&
+          existingContacts.hasIdenticalContact(
+            converter.convertContact(record),
+            record.photo !== null,
+          )
+        ),
+    ).length;
+  });
+  return contactCount;
+}
+
 async function createListName(
   services: Services,
   name: string,
@@ -87,17 +133,34 @@ async function createListName(
 export async function runImport(
   services: Services,
   source: ImportSource,
-  { listId, shouldSkipIdentical = false, dateOrder }: ImportOptions,
+  options: ImportOptions,
   control: TaskControl,
 ): Promise<ImportSummary> {
-  const { database, adapters } = services;
+  const { database } = services;
+  const { listId, shouldSkipIdentical = false } = options;
   const schema = await prepareSchema(services, source, listId);
-  await requireListCapacity(database, schema.listId, source.recordCount);
-  const conventions = createValueConventions(
-    adapters.locale,
-    adapters.clock.now(),
+  const existingContacts = await ExistingContacts.load(
+    database,
+    schema.listId,
+    control.signal,
   );
-  conventions.dateOrder = dateOrder ?? conventions.dateOrder;
+  const isOverCapacity =
+    existingContacts.count + source.recordCount > LIMITS.contactsPerList;
+  const mayFitAfterSkipping =
+    isOverCapacity && source.recordCount <= LIMITS.contactsPerList;
+  await requireListCapacity(
+    database,
+    schema.listId,
+    mayFitAfterSkipping
+      ? await countNewContacts(
+          services,
+          source,
+          options,
+          existingContacts,
+          control,
+        )
+      : source.recordCount,
+  );
   const writer = new ImportWriter(
     services,
     schema,
@@ -105,17 +168,9 @@ export async function runImport(
   );
   const job = new ImportJob({
     photos: services.photos,
-    converter: new ContactConverter(
-      schema,
-      conventions,
-      new Date(adapters.clock.now()).getFullYear(),
-    ),
+    converter: createConverter(services, schema, options),
     writer,
-    existingContacts: await ExistingContacts.load(
-      database,
-      schema.listId,
-      control.signal,
-    ),
+    existingContacts,
     shouldSkipIdentical,
     recordCount: source.recordCount,
     control,
