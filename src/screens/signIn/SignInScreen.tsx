@@ -1,5 +1,48 @@
+import { useState } from 'react';
+import { Screen, SkeletonRows } from '../../components/ui';
+import { useSync } from '../../context/SyncContext';
 import type { ScreenProps } from '../../navigation/routes';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
 
-export function SignInScreen(_props: ScreenProps<'SignIn'>) {
-  return null;
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { isLoaded, lastEmail } = useSync().status;
+  const [email, setEmail] = useState<string | null>(null);
+  const [step, setStep] = useState<'email' | 'code' | 'declined'>('email');
+
+  function closeScreen() {
+    // The user can leave while the request is under way.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  if (!isLoaded) {
+    return (
+      <Screen title="Sign in" dialogSize="small" onBack={closeScreen}>
+        <SkeletonRows rowCount={3} />
+      </Screen>
+    );
+  }
+  if (step === 'code' && email !== null) {
+    return (
+      <CodeStep
+        email={email}
+        onBack={() => setStep('email')}
+        onDeclined={() => setStep('declined')}
+        onSignedIn={closeScreen}
+      />
+    );
+  }
+  return (
+    <EmailStep
+      initialEmail={email ?? lastEmail ?? ''}
+      isUploadDeclined={step === 'declined'}
+      onBack={closeScreen}
+      onCodeSent={address => {
+        setEmail(address);
+        setStep('code');
+      }}
+    />
+  );
 }
