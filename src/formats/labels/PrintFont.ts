@@ -1,0 +1,71 @@
+import fontkit, { type Font } from '@pdf-lib/fontkit';
+import { NON_ASCII } from './labelText';
+
+/** Printed for a character that the font lacks. */
+const MISSING_CHARACTER = '□';
+
+export interface PrintGlyph {
+  id: number;
+  codePoint: number;
+  /** The advance, in em. */
+  width: number;
+}
+
+/** Without shaping, a mark that NFC could not compose would print over the next letter. */
+function isCombiningMark(codePoint: number): boolean {
+  return codePoint >= 0x300 && codePoint <= 0x36f;
+}
+
+/**
+ * The metrics that fitting, the preview and the PDF share: one glyph per code point, without kerning or
+ * ligatures. Importing this module evaluates fontkit, so modules that load at start import only its types.
+ */
+export class PrintFont {
+  readonly source: Font;
+  private readonly glyphs = new Map<string, PrintGlyph | null>();
+
+  constructor(readonly bytes: Uint8Array) {
+    this.source = fontkit.create(bytes);
+  }
+
+  /** Returns null when the font cannot print `character`, which is one code point. */
+  findGlyph(character: string): PrintGlyph | null {
+    let glyph = this.glyphs.get(character);
+    if (glyph === undefined) {
+      const codePoint = character.codePointAt(0) ?? 0;
+      const { id, advanceWidth } = this.source.glyphForCodePoint(codePoint);
+      glyph =
+        id === 0 || isCombiningMark(codePoint)
+          ? null
+          : { id, codePoint, width: advanceWidth / this.source.unitsPerEm };
+      this.glyphs.set(character, glyph);
+    }
+    return glyph;
+  }
+
+  /** Returns the glyph that prints for `character`. */
+  getGlyph(character: string): PrintGlyph {
+    const glyph =
+      this.findGlyph(character) ?? this.findGlyph(MISSING_CHARACTER);
+    if (glyph === null) {
+      throw new Error(`the label font has no glyph for ${MISSING_CHARACTER}`);
+    }
+    return glyph;
+  }
+
+  /** Returns the width of `text`, in em. */
+  measureText(text: string): number {
+    let width = 0;
+    for (const character of text) {
+      width += (this.glyphs.get(character) ?? this.getGlyph(character)).width;
+    }
+    return width;
+  }
+
+  /** Returns the characters of `text` that print as `MISSING_CHARACTER`. */
+  findMissingCharacters(text: string): string[] {
+    return NON_ASCII.test(text)
+      ? Array.from(text).filter(character => !this.findGlyph(character))
+      : [];
+  }
+}
