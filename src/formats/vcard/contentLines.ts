@@ -1,71 +1,69 @@
 // The escaping and folding of vCard 3.0 (RFC 2425 5.8.1, RFC 2426 4).
 const MAX_LINE_BYTES = 75;
+/** A continuation line starts with a space. */
+const PART_BYTES = MAX_LINE_BYTES - 1;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+/** This many code units of any text fit in one part. */
+const SAFE_LENGTH = Math.floor(PART_BYTES / MAX_BYTES_PER_CODE_UNIT);
 const FOLD = '\r\n ';
-const COMPONENT_SPECIALS = /\r\n?|[\\,;\n]/g;
-const TEXT_SPECIALS = /\r\n?|[\\,\n]/g;
-const URI_SPECIALS = /\r\n?|[\\\n]/g;
-const ASCII_TEXT = /^[ -~]*$/;
+const NON_ASCII = /[\x80-\uffff]/;
+const NON_ASCII_UNITS = /[\x80-\uffff]/g;
+const SPECIAL_CHARACTER = /[\\,;\r\n]/;
 
-function escapeCharacter(character: string): string {
-  return character[0] === '\r' || character === '\n' ? '\\n' : `\\${character}`;
-}
-
-/** Escapes one component of a structured value, such as N or ADR. */
-export function escapeComponent(text: string): string {
-  return text && text.replace(COMPONENT_SPECIALS, escapeCharacter);
+/** A URI is not a text value: its commas and semicolons stay as they are. */
+export function escapeUri(uri: string): string {
+  const text = uri.includes('\r') ? uri.replace(/\r\n?/g, '\n') : uri;
+  return text.replaceAll('\\', '\\\\').replaceAll('\n', '\\n');
 }
 
 /** Outside a structured value a semicolon stays as it is (RFC 6350 3.4), because ical.js would show its backslash. */
 export function escapeText(text: string): string {
-  return text.replace(TEXT_SPECIALS, escapeCharacter);
+  return SPECIAL_CHARACTER.test(text)
+    ? escapeUri(text).replaceAll(',', '\\,')
+    : text;
 }
 
-/** A URI is not a text value: its commas and semicolons stay as they are. */
-export function escapeUri(uri: string): string {
-  return uri.replace(URI_SPECIALS, escapeCharacter);
+/** Escapes one component of a structured value, such as N or ADR. */
+export function escapeComponent(text: string): string {
+  return SPECIAL_CHARACTER.test(text)
+    ? escapeText(text).replaceAll(';', '\\;')
+    : text;
 }
 
 /** Like `foldLine`, for a `line` that is known to be ASCII. */
 export function foldAsciiLine(line: string): string {
-  if (line.length <= MAX_LINE_BYTES) {
-    return line;
-  }
-  const parts = [line.slice(0, MAX_LINE_BYTES)];
-  const partLength = MAX_LINE_BYTES - 1;
-  for (let index = MAX_LINE_BYTES; index < line.length; index += partLength) {
-    parts.push(line.slice(index, index + partLength));
+  const parts: string[] = [];
+  for (let index = 0; index < line.length; index += PART_BYTES) {
+    parts.push(line.slice(index, index + PART_BYTES));
   }
   return parts.join(FOLD);
 }
 
-function countUtf8Bytes(codePoint: number): number {
-  if (codePoint < 0x800) {
-    return codePoint < 0x80 ? 1 : 2;
+/** Returns a start of `text` that fits in one part. It takes each non-ASCII code unit for three bytes. */
+function takePart(text: string): string {
+  const nonAsciiCount = text.match(NON_ASCII_UNITS)?.length ?? 0;
+  if (nonAsciiCount === 0) {
+    return text;
   }
-  return codePoint < 0x10000 ? 3 : 4;
+  const extraBytes = nonAsciiCount * (MAX_BYTES_PER_CODE_UNIT - 1);
+  const length = Math.max(PART_BYTES - extraBytes, SAFE_LENGTH);
+  const splitsSurrogatePair = (text.codePointAt(length - 1) ?? 0) > 0xffff;
+  return text.slice(0, splitsSurrogatePair ? length - 1 : length);
 }
 
 /** Folds `line` into lines of at most 75 bytes of UTF-8, and never inside a character. */
 export function foldLine(line: string): string {
-  if (line.length * 3 <= MAX_LINE_BYTES) {
+  if (line.length <= SAFE_LENGTH) {
     return line;
   }
-  if (ASCII_TEXT.test(line)) {
-    return foldAsciiLine(line);
+  if (!NON_ASCII.test(line)) {
+    return line.length <= MAX_LINE_BYTES ? line : foldAsciiLine(line);
   }
   const parts: string[] = [];
-  let startIndex = 0;
-  let byteCount = 0;
   for (let index = 0; index < line.length; ) {
-    const characterBytes = countUtf8Bytes(line.codePointAt(index) ?? 0);
-    if (byteCount + characterBytes > MAX_LINE_BYTES) {
-      parts.push(line.slice(startIndex, index));
-      startIndex = index;
-      byteCount = 1;
-    }
-    byteCount += characterBytes;
-    index += characterBytes === 4 ? 2 : 1;
+    const part = takePart(line.slice(index, index + PART_BYTES));
+    parts.push(part);
+    index += part.length;
   }
-  parts.push(line.slice(startIndex));
   return parts.join(FOLD);
 }
