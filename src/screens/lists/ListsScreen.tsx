@@ -44,7 +44,7 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
             label="Settings"
             onPress={() => navigation.navigate('Settings')}
           />
-          {!isPhone && newListButton}{' '}
+          {!isPhone && newListButton}
         </>
       }
       footer={isPhone && newListButton}
