@@ -5,7 +5,9 @@ import type { Unsubscribe } from '../../platform/Network';
 import { getContacts } from '../../repositories/ContactRepository';
 import type { Services } from '../../services/Services';
 
-export const PAGE_SIZE = 40;
+const PAGE_SIZE = 40;
+/** The pages that are loaded ahead on each side: one second of a hard fling. */
+const PREFETCH_PAGE_COUNT = 2;
 export const MAX_CACHED_ROW_COUNT = 10 * PAGE_SIZE;
 
 /** The rows `startIndex` to `startIndex + rowCount - 1` of a view. */
@@ -110,7 +112,7 @@ export class ContactRowCache {
   }
 
   private refreshVisibleRows(): void {
-    const getIds = () => getPageIds(this.visibleRange, 1);
+    const getIds = () => getPageIds(this.visibleRange, PREFETCH_PAGE_COUNT);
     if (!this.isRefreshQueued && getIds().some(id => this.needsLoad(id))) {
       this.isRefreshQueued = true;
       this.loadRows(() => {
@@ -136,7 +138,12 @@ export class ContactRowCache {
           this.staleIds.delete(id);
           this.storeRow(id, contactsById.get(id) ?? null);
         }
-        this.evictRows(new Set([...ids, ...getPageIds(this.visibleRange, 1)]));
+        this.evictRows(
+          new Set([
+            ...ids,
+            ...getPageIds(this.visibleRange, PREFETCH_PAGE_COUNT),
+          ]),
+        );
       })
       .catch(error => this.listener.onError(error));
   }

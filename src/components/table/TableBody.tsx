@@ -66,6 +66,7 @@ export const TableBody = memo(function TableBody({
 }: TableBodyProps) {
   const listRef = useRef<LegendListRef>(null);
   const jumpIndexRef = useRef<number | null>(null);
+  const laidOutRowHeightRef = useRef(rowHeight);
   const anchoring = useScrollAnchoring(listRef, contactIds, viewState);
   const hasOpenCard = selectedContactId !== undefined;
   const [keyboardRow, keyHandlers] = useRowKeyboard(
@@ -121,7 +122,12 @@ export const TableBody = memo(function TableBody({
     }
   }, [selectedContactId]);
 
-  useEffect(() => listRef.current?.clearCaches(), [rowHeight]);
+  useEffect(() => {
+    if (laidOutRowHeightRef.current !== rowHeight) {
+      laidOutRowHeightRef.current = rowHeight;
+      listRef.current?.clearCaches();
+    }
+  }, [rowHeight]);
 
   return (
     <View role="rowgroup" testID="table-rows" style={styles.body}>
@@ -138,6 +144,7 @@ export const TableBody = memo(function TableBody({
         maintainVisibleContentPosition={anchoring}
         onFirstVisibleItemChanged={({ index }) => loadRowsFrom(index)}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         style={styles.list}
       />
     </View>

@@ -6,7 +6,6 @@ import {
   IconButton,
   ReorderableList,
   Row,
-  Section,
   Sheet,
   useOverlay,
 } from '../../components/ui';
@@ -24,6 +23,11 @@ export function ColumnChooser({ listId, layout }: ColumnChooserProps) {
   const shouldCreateFieldRef = useRef(false);
   const columns = layout?.columns ?? [];
   const visibleCount = columns.filter(column => column.visible).length;
+
+  function requestEditor() {
+    shouldCreateFieldRef.current = true;
+    sheet.close();
+  }
 
   function openRequestedEditor() {
     if (shouldCreateFieldRef.current) {
@@ -46,6 +50,14 @@ export function ColumnChooser({ listId, layout }: ColumnChooserProps) {
             variant="plain"
             label="Reset"
             onPress={layout?.resetColumns}
+          />
+        }
+        footer={
+          <Button
+            variant="tinted"
+            icon="plus"
+            label="New custom field"
+            onPress={requestEditor}
           />
         }
         onDismissed={openRequestedEditor}
@@ -72,17 +84,6 @@ export function ColumnChooser({ listId, layout }: ColumnChooserProps) {
             />
           )}
         />
-        <Section>
-          <Row
-            variant="action"
-            icon="plus"
-            title="New custom field"
-            onPress={() => {
-              shouldCreateFieldRef.current = true;
-              sheet.close();
-            }}
-          />
-        </Section>
       </Sheet>
     </>
   );

@@ -34,6 +34,8 @@ export function FilterChips({
   const appliedSearch = schema && findAppliedSearch(schema, view);
   const groups = schema?.groups ?? [];
   const group = groups.find(({ id }) => id === view.groupId);
+  const groupLabel =
+    group?.name ?? (schema && view.groupId !== null ? 'Deleted group' : 'All');
   const conditionCount = view.advancedSearch?.conditions.length ?? 0;
   const formatValue = (count?: number) =>
     count === undefined ? undefined : formatNumber(count, locale);
@@ -48,9 +50,9 @@ export function FilterChips({
     >
       <Chip
         icon="account-multiple-outline"
-        label={group?.name ?? 'All'}
-        aria-label={`Group: ${group?.name ?? 'All'}`}
-        isSelected={group !== undefined}
+        label={groupLabel}
+        aria-label={`Group: ${groupLabel}`}
+        isSelected={view.groupId !== null}
         {...groupMenu.triggerProps}
       />
       <Menu
@@ -60,7 +62,7 @@ export function FilterChips({
             label: 'All contacts',
             icon: 'account-box-multiple-outline',
             value: formatValue(counts?.contactCount),
-            isChecked: group === undefined,
+            isChecked: view.groupId === null,
             onPress: () => changeView({ groupId: null }),
           },
           ...groups.map(({ id, name }) => ({

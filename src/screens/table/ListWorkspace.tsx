@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { QueryContent } from '../../components/QueryContent';
-import { SyncStatusIndicator } from '../../components/sync/SyncStatusIndicator';
 import { TableSkeleton } from '../../components/table/TableSkeleton';
 import { useTableRows } from '../../components/table/useTableRows';
-import { BottomBar, Button, ErrorState, Screen } from '../../components/ui';
+import { ErrorState, Screen } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useListCounts } from '../../hooks/useListCounts';
 import { useListSchema } from '../../hooks/useListSchema';
@@ -19,12 +18,17 @@ import { ActionMenu } from './ActionMenu';
 import { ColumnChooser } from './ColumnChooser';
 import { EmptyTable } from './EmptyTable';
 import { ListTable } from './ListTable';
-import { MarkedBar } from './MarkedBar';
-import { Sidebar } from './Sidebar';
+import { NewContactButton } from './NewContactButton';
+import { Sidebar, SidebarSkeleton } from './Sidebar';
 import { SortButton } from './SortButton';
+import { TableFooter } from './TableFooter';
 import { TableToolbar } from './TableToolbar';
 import { useColumnLayout } from './useColumnLayout';
+import { useIsLowWindow } from './useIsLowWindow';
 import { useOpenContact } from './useOpenContact';
+
+/** In a narrower window, the sidebar and the card leave the toolbar no room for the count or the label of "New contact". */
+const MIN_FULL_TOOLBAR_WINDOW_WIDTH = 1280;
 
 /** Arranges the sidebar, the table and the card. The table keeps its position in the tree at every width, and so its state. */
 export function ListWorkspace(props: ScreenProps<'Table'>) {
@@ -32,7 +36,9 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
   const { listId, shouldFocusSearch = false } = route.params;
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const widthClass = useWidthClass();
+  const windowWidth = useWindowDimensions().width;
+  const isDesktop = useWidthClass() === 'desktop';
+  const hasBottomBar = !useIsLowWindow() && !isDesktop;
   const schemaQuery = useListSchema(listId);
   const schema = schemaQuery.data ?? undefined;
   const layoutQuery = useColumnLayout(listId, schema?.fields);
@@ -41,6 +47,10 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
   const { paneContactId, openContact, closeContact } = useOpenContact(props);
   const bulkActions = useBulkActions(listId);
   useSearchPreload(listId);
+  const isToolbarNarrow =
+    isDesktop &&
+    paneContactId !== undefined &&
+    windowWidth < MIN_FULL_TOOLBAR_WINDOW_WIDTH;
   const layout = layoutQuery.data;
   const rows = rowsQuery.data;
   const failedQuery = [schemaQuery, layoutQuery, rowsQuery].find(
@@ -86,14 +96,6 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
     );
   }
 
-  const newContactButton = (
-    <Button
-      icon="plus"
-      label="New contact"
-      onPress={() => navigation.navigate('ContactEditor', { listId })}
-      style={widthClass === 'desktop' && styles.toolbarButton}
-    />
-  );
   const actions = (
     <>
       <SortButton schema={schema} />
@@ -105,41 +107,36 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
         counts={counts}
         bulkActions={bulkActions}
       />
-      {widthClass === 'desktop' && newContactButton}
+      {!hasBottomBar && (
+        <NewContactButton listId={listId} isCompact={isToolbarNarrow} />
+      )}
     </>
   );
 
   return (
     <Screen body="plain" background="plain" contentStyle={styles.panes}>
-      {widthClass === 'desktop' && schema && (
-        <Sidebar schema={schema} counts={counts} />
-      )}
+      {isDesktop &&
+        (schema ? (
+          <Sidebar schema={schema} counts={counts} />
+        ) : (
+          <SidebarSkeleton />
+        ))}
       <View role="main" style={styles.main}>
         <TableToolbar
           listId={listId}
           schema={schema}
           counts={counts}
-          showingCount={rows?.contactIds.length}
+          showingCount={isToolbarNarrow ? undefined : rows?.contactIds.length}
           shouldFocusSearch={shouldFocusSearch}
           actions={actions}
         />
         {renderTable()}
-        {counts && counts.markedCount > 0 && (
-          <MarkedBar
-            listId={listId}
-            markedCount={counts.markedCount}
-            hasSafeArea={widthClass === 'desktop'}
-            onUnmarkAll={bulkActions.unmarkAll}
-          />
-        )}
-        {widthClass !== 'desktop' && (
-          <BottomBar>
-            <View style={styles.syncStatus}>
-              <SyncStatusIndicator />
-            </View>
-            {newContactButton}
-          </BottomBar>
-        )}
+        <TableFooter
+          listId={listId}
+          markedCount={counts?.markedCount ?? 0}
+          mainAction={hasBottomBar && <NewContactButton listId={listId} />}
+          onUnmarkAll={bulkActions.unmarkAll}
+        />
       </View>
       {paneContactId !== undefined && (
         <View style={styles.cardPane}>
@@ -157,15 +154,13 @@ export function ListWorkspace(props: ScreenProps<'Table'>) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
   panes: { flexDirection: 'row' },
   main: { flex: 1, minWidth: 0 },
-  syncStatus: { flex: 1, flexDirection: 'row', marginLeft: -spacing.sm },
   cardPane: {
     width: '46%',
     maxWidth: 380,
     borderLeftWidth: sizes.hairline,
     borderLeftColor: colors.border,
   },
-  toolbarButton: { marginLeft: spacing.sm },
 }));

@@ -152,6 +152,11 @@ export function Sidebar({
   );
 }
 
+/** Holds the sidebar's width while the list loads. */
+export function SidebarSkeleton() {
+  return <View style={useStyles().sidebar} />;
+}
+
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   sidebar: {
     width: 248,

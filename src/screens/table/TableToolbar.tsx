@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ReactNode, useCallback } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Header } from '../../components/ui';
 import { useLocale } from '../../context/ServicesContext';
 import type { ListSchema } from '../../domain/list';
@@ -12,9 +12,7 @@ import { createThemedStyles } from '../../theme';
 import { FilterChips } from './FilterChips';
 import { QuickSearchField } from './QuickSearchField';
 import { SidebarDrawer } from './SidebarDrawer';
-
-/** In a lower window, such as a phone on its side, the search field and the chips share a line. */
-const MIN_STACKED_HEIGHT = 500;
+import { useIsLowWindow } from './useIsLowWindow';
 
 interface TableToolbarProps {
   listId: string;
@@ -40,7 +38,7 @@ export function TableToolbar({
   const locale = useLocale();
   const widthClass = useWidthClass();
   const isDesktop = widthClass === 'desktop';
-  const isLow = useWindowDimensions().height < MIN_STACKED_HEIGHT;
+  const isLow = useIsLowWindow();
   const clearFocusRequest = useCallback(
     () => navigation.setParams({ shouldFocusSearch: undefined }),
     [navigation],

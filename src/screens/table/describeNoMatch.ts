@@ -7,6 +7,9 @@ const MAX_QUOTED_LENGTH = 40;
 /** Returns one sentence that names the filters of `view`, which no contact passes. */
 export function describeNoMatch(schema: ListSchema, view: ViewState): string {
   const group = schema.groups.find(({ id }) => id === view.groupId);
+  if (view.groupId !== null && !group) {
+    return 'The group that was showing has been deleted.';
+  }
   const scopeField = findField(schema.fields, view.quickFieldKey ?? '');
   const characters = Array.from(view.quickText.trim());
   const text =
