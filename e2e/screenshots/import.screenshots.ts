@@ -9,6 +9,7 @@ import {
   test,
 } from '../support';
 import {
+  ARCHIVE_PATH,
   chooseImportFile,
   createLargeCsvFile,
   createTextFile,
@@ -112,6 +113,12 @@ describeEachWidth(() => {
       createTextFile('Clients.xlsx', 'PK\x03\x04xl/workbook.xml'),
     );
     await captureWithText(page, 'Excel workbook', 'refused');
+  });
+
+  test('import an archive', async ({ page }) => {
+    await navigateTo(page, 'Import', {});
+    await chooseImportFile(page, ARCHIVE_PATH);
+    await captureWithText(page, 'In the new list', 'archive');
   });
 
   test('cancel a large import', async ({ page }) => {

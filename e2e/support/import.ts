@@ -4,6 +4,11 @@ import { chooseFile } from './files';
 
 type PickerFile = Parameters<typeof chooseFile>[1];
 
+export const ARCHIVE_PATH = path.resolve(
+  __dirname,
+  '../../src/usecases/archive/fixtures/version1.kithbook.zip',
+);
+
 export function getFixturePath(fileName: string): string {
   return path.resolve(__dirname, '../../src/formats/fixtures', fileName);
 }

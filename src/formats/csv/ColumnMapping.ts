@@ -21,7 +21,7 @@ export type SimpleTarget =
   | 'detail';
 
 export type MethodPart =
-  /** For an address, its whole text, which counts only when no column holds its parts. */
+  /** For an address, its whole text, which stands in for an empty street. */
   | 'value'
   | 'label'
   | 'preferred'

@@ -18,8 +18,7 @@ import {
   readMethodColumns,
 } from './methodColumns';
 
-const GOOGLE_HEADER =
-  /^(\S+ \d+ - (Value|Formatted)|Group Membership|Phonetic First Name)$/i;
+const GOOGLE_HEADER = /^(\S+ \d+ - (Value|Formatted)|Group Membership)$/i;
 /** "Venn, Marisol", but not "Acme, Inc." or "Rooke, Jr.". */
 const FAMILY_NAME_FIRST = /^([^\s,]+), *(?!(?:Inc|LLC|Ltd|Jr|Sr)\b)([^,]+)$/i;
 
@@ -34,7 +33,11 @@ export function createRowReader(
   columns: CsvColumn[],
   mappings: ColumnMapping[],
 ): (cells: string[]) => ImportedContact {
-  const isGoogle = columns.some(column => GOOGLE_HEADER.test(column.header));
+  // A custom field can have a header like Google's, from an earlier import.
+  const isGoogle = columns.some(
+    (column, index) =>
+      mappings[index].target !== 'field' && GOOGLE_HEADER.test(column.header),
+  );
   const methodGroups = groupMethodColumns(mappings);
   const otherColumns = columns
     .map((column, index) => ({ column, index, mapping: mappings[index] }))
@@ -78,7 +81,7 @@ export function createRowReader(
           addBirthday(contact, text);
           break;
         case 'groups':
-          for (const name of isGoogle
+          for (const name of isGoogle || text.includes(GOOGLE_SEPARATOR)
             ? text.split(GOOGLE_SEPARATOR)
             : parseList(text)) {
             addGroupName(contact, name.trim());

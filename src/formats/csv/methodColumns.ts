@@ -1,4 +1,8 @@
-import { createMethodContent, MethodKind } from '../../domain/method';
+import {
+  createMethodContent,
+  MethodContent,
+  MethodKind,
+} from '../../domain/method';
 import { parseBoolean } from '../../domain/parseCustomValue';
 import { addMethod } from '../records/addValues';
 import type { ImportedContact } from '../records/ImportRecord';
@@ -39,6 +43,21 @@ export function groupMethodColumns(mappings: ColumnMapping[]): MethodColumns[] {
   return groups;
 }
 
+/** Returns whether the whole address in `value` says more than the columns of its parts do. */
+function hasTextBeyondParts({
+  value,
+  city,
+  region,
+  postcode,
+  country,
+}: MethodContent): boolean {
+  const remainder = [city, country, postcode, region].reduce(
+    (text, part) => text.replace(part, ''),
+    value,
+  );
+  return /[^\s,]/.test(remainder);
+}
+
 function readMethod(
   contact: ImportedContact,
   { kind, label, parts }: MethodColumns,
@@ -64,7 +83,7 @@ function readMethod(
     }
   }
   if (kind === 'address') {
-    if (method.street + method.city + method.postcode === '') {
+    if (method.street === '' && hasTextBeyondParts(method)) {
       method.street = method.value;
     }
     method.value = '';

@@ -112,6 +112,30 @@ test('"Mailing Address" joins a plain "City"', async () => {
   expect(addresses).toMatchObject([{ street: '1 Elm Row', city: 'Leeds' }]);
 });
 
+test.each([
+  ['1 Elm Row, Leeds', '1 Elm Row, Leeds'],
+  ['Leeds', ''],
+])(
+  'the whole address "%s" beside a city gives the street "%s"',
+  async (address, street) => {
+    const { addresses } = await importRow({
+      Name: 'Ada',
+      'Full Address': address,
+      City: 'Leeds',
+    });
+    expect(addresses).toMatchObject([{ street, city: 'Leeds' }]);
+  },
+);
+
+test('a custom field with a header like Google’s leaves the groups apart', async () => {
+  const { groups } = await importRow({
+    Name: 'Ada',
+    Groups: 'Choir; Rowing',
+    'Relation 1 - Value': 'Bo',
+  });
+  expect(groups).toEqual(['Choir', 'Rowing']);
+});
+
 test('two whole addresses stay two', async () => {
   const { addresses } = await importRow({
     Name: 'Ada',

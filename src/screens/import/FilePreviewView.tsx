@@ -5,7 +5,7 @@ import { formatCount } from '../../domain/locale';
 import { createRowReader } from '../../formats/csv/createRowReader';
 import { DEFAULT_ENCODING, ENCODINGS } from '../../formats/text/encodings';
 import { UNDECODABLE_MESSAGE } from '../../usecases/import/ImportSummary';
-import { IconTile } from './IconTile';
+import { IconTile } from '../../components/IconTile';
 import { ImportFrame } from './ImportFrame';
 import type { ImportSettings, PreviewStep } from './ImportStep';
 import { MappingSections } from './MappingSections';

@@ -7,6 +7,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { SCHEMA_RECORD_TYPES } from '../../hooks/useListSchema';
 import type { ScreenProps } from '../../navigation/routes';
 import { getListSchema } from '../../repositories/ListRepository';
+import { ArchiveSummaryView } from './ArchiveSummaryView';
 import { FilePreviewView } from './FilePreviewView';
 import { ImportFrame } from './ImportFrame';
 import { SourcesView } from './SourcesView';
@@ -33,7 +34,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
   const showList = (id: string) => navigation.popTo('Table', { listId: id });
 
   // Going back stops the work and stays, so that the user sees what was imported.
-  usePreventRemove(task.isSlow, task.cancel);
+  usePreventRemove(task.progress !== null, task.cancel);
 
   if (task.isSlow) {
     const { title, recordCount } = description;
@@ -118,21 +119,14 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
           />
         </ImportFrame>
       );
-    case 'restored':
+    case 'archiveSummary':
       return (
-        <ImportFrame body="plain" onBack={navigation.goBack}>
-          <EmptyState
-            tone="success"
-            icon="check"
-            title={`${formatCount(step.contactCount, locale, 'contact')} added`}
-            message="The archive is now a new list, with its fields, groups, photos and recently deleted contacts. Nothing was skipped."
-            action={{
-              label: 'Show contacts',
-              onPress: () => showList(step.listId),
-            }}
-            actionVariant="primary"
-          />
-        </ImportFrame>
+        <ArchiveSummaryView
+          flow={flow}
+          step={step}
+          onClose={navigation.goBack}
+          onShowList={showList}
+        />
       );
     case 'undone': {
       const { removedCount, editedCount } = step.result;

@@ -1,5 +1,6 @@
 import type { DateOrder } from '../../domain/parseDate';
 import type { ColumnMapping } from '../../formats/csv/ColumnMapping';
+import type { ArchiveImportResult } from '../../usecases/archive/ImportArchiveUseCase';
 import type { ImportSummary } from '../../usecases/import/ImportSummary';
 import type { FilePreview } from '../../usecases/import/PreviewFileUseCase';
 import type { UndoResult } from '../../usecases/import/UndoImportUseCase';
@@ -28,11 +29,17 @@ export interface SummaryStep {
   restriction?: 'limitedAccess' | 'restrictedPicker';
 }
 
+export interface ArchiveSummaryStep {
+  name: 'archiveSummary';
+  result: ArchiveImportResult;
+  sourceName: string;
+}
+
 export type ImportStep =
   | { name: 'sources' }
   | { name: 'denied' }
   | { name: 'refused'; fileName: string; message: string }
   | PreviewStep
   | SummaryStep
-  | { name: 'restored'; listId: string; contactCount: number }
+  | ArchiveSummaryStep
   | { name: 'undone'; result: UndoResult };

@@ -1,6 +1,6 @@
 import { Banner, Row, Section } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
-import { IconTile } from './IconTile';
+import { IconTile } from '../../components/IconTile';
 import type { ImportFlow } from './useImportFlow';
 
 const EXPORT_INSTRUCTIONS = [

@@ -3,19 +3,25 @@ import { Icon, Text } from '../../components/ui';
 import { useLocale } from '../../context/ServicesContext';
 import { formatCount, formatNumber } from '../../domain/locale';
 import { createThemedStyles } from '../../theme';
-import type { ImportSummary } from '../../usecases/import/ImportSummary';
 
 interface SummaryTotalsProps {
-  summary: ImportSummary;
+  addedCount: number;
+  recordCount: number;
+  isStopped?: boolean;
   sourceName: string;
 }
 
 /** The outcome of an import, and the three numbers that account for every record. */
-export function SummaryTotals({ summary, sourceName }: SummaryTotalsProps) {
+export function SummaryTotals({
+  addedCount,
+  recordCount,
+  isStopped = false,
+  sourceName,
+}: SummaryTotalsProps) {
   const styles = useStyles();
   const locale = useLocale();
-  const { addedCount, recordCount, stopError } = summary;
-  const isSuccess = stopError === null && addedCount > 0;
+
+  const isSuccess = !isStopped && addedCount > 0;
   const addedText =
     addedCount === 0
       ? 'No contacts added'
@@ -33,14 +39,14 @@ export function SummaryTotals({ summary, sourceName }: SummaryTotalsProps) {
         >
           <Icon
             name={
-              isSuccess ? 'check' : stopError ? 'pause' : 'account-off-outline'
+              isSuccess ? 'check' : isStopped ? 'pause' : 'account-off-outline'
             }
             size={36}
             color={isSuccess ? 'success' : 'accent'}
           />
         </View>
         <Text role="heading" variant="title" align="center" aria-live="polite">
-          {stopError ? 'Import stopped' : addedText}
+          {isStopped ? 'Import stopped' : addedText}
         </Text>
         <Text
           color="muted"

@@ -14,6 +14,7 @@ import {
 import { ImportFrame } from './ImportFrame';
 import type { SummaryStep } from './ImportStep';
 import { ReportSection } from './ReportSection';
+import { SummaryActions } from './SummaryActions';
 import { SummaryTotals } from './SummaryTotals';
 import type { ImportFlow } from './useImportFlow';
 
@@ -67,21 +68,11 @@ export function SummaryView({
   )} skipped`;
   const footer =
     listId !== null && addedCount > 0 ? (
-      <>
-        {/* Undo is above, so that a double tap on the previous step's button cannot reach it. */}
-        <Button
-          variant="plain"
-          icon="undo-variant"
-          label="Undo import"
-          isLoading={flow.task.progress !== null}
-          onPress={() => flow.undo(step)}
-        />
-        <Button
-          size="large"
-          label="Show contacts"
-          onPress={() => onShowList(listId)}
-        />
-      </>
+      <SummaryActions
+        isUndoing={flow.task.progress !== null}
+        onUndo={() => flow.undo(step)}
+        onShowList={() => onShowList(listId)}
+      />
     ) : (
       <Button
         size="large"
@@ -92,7 +83,12 @@ export function SummaryView({
 
   return (
     <ImportFrame subtitle={subtitle} onBack={onClose} footer={footer}>
-      <SummaryTotals summary={summary} sourceName={sourceName} />
+      <SummaryTotals
+        addedCount={addedCount}
+        recordCount={summary.recordCount}
+        isStopped={stopError !== null}
+        sourceName={sourceName}
+      />
       {stopError instanceof CancelledError && (
         <Banner message={`${unreadText} because you cancelled.`} />
       )}

@@ -8,6 +8,7 @@ import { suggestMappings } from '../../formats/csv/suggestMappings';
 import { useTask } from '../../hooks/useTask';
 import type { PickedFile } from '../../platform/DocumentPicker';
 import { getCustomFields } from '../../repositories/ListRepository';
+import { importArchive } from '../../usecases/archive/ImportArchiveUseCase';
 import { importDeviceContacts } from '../../usecases/import/ImportDeviceContactsUseCase';
 import {
   importCsv,
@@ -15,7 +16,13 @@ import {
 } from '../../usecases/import/ImportFileUseCase';
 import { previewFile } from '../../usecases/import/PreviewFileUseCase';
 import { undoImport } from '../../usecases/import/UndoImportUseCase';
-import type { ImportStep, PreviewStep, SummaryStep } from './ImportStep';
+import { deleteList } from '../../usecases/lists/EditListUseCases';
+import type {
+  ArchiveSummaryStep,
+  ImportStep,
+  PreviewStep,
+  SummaryStep,
+} from './ImportStep';
 
 export interface TaskDescription {
   title: string;
@@ -75,9 +82,9 @@ export function useImportFlow(listId: string | undefined) {
   ): Promise<ImportStep> {
     const preview = await previewFile(files, file, encoding, control);
     if (preview.format === 'archive') {
-      throw new UserError(
-        'This is a zip file. Unpack it, then choose the vCard or CSV file inside.',
-      );
+      setDescription({ title: 'Importing the archive…' });
+      const result = await importArchive(services, file.path, control);
+      return { name: 'archiveSummary', result, sourceName: file.name };
     }
     const fields = listId
       ? await getCustomFields(services.database, listId)
@@ -208,6 +215,16 @@ export function useImportFlow(listId: string | undefined) {
     );
   }
 
+  function undoArchive({ result }: ArchiveSummaryStep): Promise<void> {
+    return runStep({ title: 'Undoing the import…' }, async () => {
+      await deleteList(services, result.listId);
+      return {
+        name: 'undone',
+        result: { removedCount: result.contactCount, editedCount: 0 },
+      };
+    });
+  }
+
   return {
     step,
     task,
@@ -221,5 +238,6 @@ export function useImportFlow(listId: string | undefined) {
     changeEncoding,
     importFile,
     undo,
+    undoArchive,
   };
 }

@@ -23,8 +23,9 @@ import {
 import { readCard } from '../../formats/vcard/readCard';
 import { Card, VcardParser } from '../../formats/vcard/VcardParser';
 import type { PickedFile } from '../../platform/DocumentPicker';
-import type { FileSystem } from '../../platform/FileSystem';
+import { FILE_CHUNK_BYTES, FileSystem } from '../../platform/FileSystem';
 import { readFileBytes } from '../../services/readFileChunks';
+import { isArchiveFile } from '../archive/ArchiveFile';
 import { parseFile, TEXT_CHUNK_BYTES } from './parseFile';
 
 const SAMPLE_RECORD_COUNT = 5;
@@ -123,12 +124,21 @@ async function previewVcard(
   };
 }
 
+/** Reads a whole chunk, because a header that lists the choices of many fields is long. */
+async function readLayout(
+  files: FileSystem,
+  { file: { path }, encoding }: TextFile,
+): Promise<CsvLayout> {
+  const byteCount = Math.min(await files.getSize(path), FILE_CHUNK_BYTES);
+  return findLayout(await readFileBytes(files, path, 0, byteCount), encoding);
+}
+
 async function previewCsv(
   files: FileSystem,
   source: TextFile,
-  layout: CsvLayout,
   control: TaskControl,
 ): Promise<CsvPreview> {
+  const layout = await readLayout(files, source);
   const reader = new CsvReader(source.encoding, layout);
   const columns = layout.headers.map(createColumn);
   const sampleRows: string[][] = [];
@@ -184,9 +194,12 @@ export async function previewFile(
     Math.min(size, TEXT_CHUNK_BYTES),
   );
   const kind = identifyFile(head, file.name, encoding);
-  if (kind === 'archive') {
-    // An archive has a limit of its own.
-    return { format: kind, file };
+  // An archive is not compressed, so its notes can look like the entries of a workbook.
+  if (
+    kind === 'archive' ||
+    (kind === 'workbook' && (await isArchiveFile(files, file.path)))
+  ) {
+    return { format: 'archive', file };
   }
   if (size > LIMITS.importFileBytes) {
     throw new UserError(REFUSALS.oversized);
@@ -198,7 +211,7 @@ export async function previewFile(
       return previewCsv(
         files,
         { file, encoding },
-        findLayout(head, encoding),
+
         control,
       );
     case 'undecodable':

@@ -1,18 +1,16 @@
 import { hasRequiredName } from '../../domain/contact';
 import { UserError } from '../../domain/errors';
 import { LIMITS } from '../../domain/limits';
-import { createUniqueName } from '../../domain/names';
+
 import { createValueConventions } from '../../domain/parseCustomValue';
 import type { DateOrder } from '../../domain/parseDate';
 import { reportProgress, TaskControl } from '../../domain/progress';
 import { BIRTHDAY_FIELD } from '../../formats/records/addValues';
 import type { FieldDefinition } from '../../formats/records/ImportRecord';
-import {
-  getListSchema,
-  getListSummaries,
-} from '../../repositories/ListRepository';
+import { getListSchema } from '../../repositories/ListRepository';
 import type { Services } from '../../services/Services';
 import { requireListCapacity } from '../contacts/AddContactsUseCase';
+import { createUniqueListName } from '../lists/createUniqueListName';
 import { ContactConverter } from './ContactConverter';
 import { ExistingContacts } from './ExistingContacts';
 import { ImportJob, SourceRecord } from './ImportJob';
@@ -115,17 +113,6 @@ async function countNewContacts(
   return contactCount;
 }
 
-async function createListName(
-  services: Services,
-  name: string,
-): Promise<string> {
-  const lists = await getListSummaries(services.database);
-  return createUniqueName(
-    name.trim() || 'Imported contacts',
-    lists.filter(list => list.deletedAt === null).map(list => list.name),
-  );
-}
-
 /**
  * Imports the records of `source`. It rejects, with nothing changed, when the source exceeds a limit.
  * Once it has started to write it resolves: the summary of a cancelled or failed import has a `stopError`.
@@ -164,7 +151,12 @@ export async function runImport(
   const writer = new ImportWriter(
     services,
     schema,
-    listId === undefined ? await createListName(services, source.name) : null,
+    listId === undefined
+      ? await createUniqueListName(
+          database,
+          source.name.trim() || 'Imported contacts',
+        )
+      : null,
   );
   const job = new ImportJob({
     photos: services.photos,
