@@ -6,8 +6,6 @@ import { formatList, parseList } from '../../domain/listText';
 import { METHOD_KIND_NAMES } from '../../domain/methodLabels';
 import type { FieldDefinition } from '../records/ImportRecord';
 import type { MethodPart } from './ColumnMapping';
-import { getHeaderAlias, recognizeHeader } from './recognizeHeader';
-import { PLACEHOLDERS_BY_ALIAS } from './headerAliases';
 
 export const CONTACT_HEADERS = {
   givenName: 'First name',
@@ -45,17 +43,9 @@ export function formatMethodHeader(
   return part === 'value' ? name : `${name} ${upperFirst(part)}`;
 }
 
-/** Returns "Tier [single choice: A; B]", or the bare name of a text field that import cannot mistake. */
+/** Returns "Tier [single choice: A; B]". Import creates the field of such a header even when its column is empty. */
 export function formatFieldHeader(field: FieldDefinition): string {
   const { name, type, choices } = field;
-  if (
-    type === 'text' &&
-    !name.includes('[') &&
-    recognizeHeader(name) === null &&
-    !PLACEHOLDERS_BY_ALIAS.has(getHeaderAlias(name))
-  ) {
-    return name;
-  }
   const choiceList = choices.length > 0 ? `: ${formatList(choices)}` : '';
   return `${name.replace(/\[/g, '[[')} [${
     FIELD_TYPE_NAMES[type]
