@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../database/Database';
-import { getContactRecords } from '../database/recordQueries';
 import type { Contact } from '../domain/contact';
+import { getConflictIds } from './ConflictRepository';
 import { getContact } from './ContactRepository';
 
 export interface CardData {
@@ -15,6 +15,6 @@ export async function getCardData(
   contactId: string,
 ): Promise<CardData> {
   const contact = await getContact(sql, contactId);
-  const conflicts = await getContactRecords(sql, 'conflict', [contactId]);
-  return { contact, conflictCount: conflicts.length };
+  const conflictIds = await getConflictIds(sql, contactId);
+  return { contact, conflictCount: conflictIds.length };
 }

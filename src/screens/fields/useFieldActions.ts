@@ -76,6 +76,8 @@ export function useFieldActions(listId: string, task: Task) {
   }
 
   return {
+    confirmUpdate,
+
     async create(draft: FieldDraft): Promise<boolean> {
       return (
         (await task.run(() => createField(services, listId, draft))) !== null

@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import uniqBy from 'lodash/uniqBy';
 import type { SqlExecutor } from '../../database/Database';
 import { getListRecords } from '../../database/recordQueries';
+import type { RecordTransaction } from '../../database/RecordTransaction';
 import {
   CustomField,
   CustomValue,
@@ -90,68 +91,71 @@ export async function getUpdateLoss(
 }
 
 /** Changes the definition, converts the values, and follows renamed choices in the saved searches. */
+export async function writeFieldUpdate(
+  services: Services,
+  transaction: RecordTransaction,
+  { id, listId }: CustomField,
+  draft: FieldDraft,
+  control: TaskControl,
+): Promise<void> {
+  const fields = await getCustomFields(transaction, listId);
+  const field = fields.find(candidate => candidate.id === id);
+  if (!field) {
+    throw new UserError('This field was deleted on another device.');
+  }
+  const patch = parseFieldDraft(
+    draft,
+    fields.filter(other => other !== field),
+  );
+  await transaction.write([{ type: 'custom_field', id, patch }]);
+
+  const convertValue = createValueConverter(
+    field,
+    draft,
+    getConventions(services),
+  );
+  const changedValues = new Map<string, CustomValue | null>();
+  for (const { contactId, value } of await getFieldValues(transaction, field)) {
+    const convertedValue = convertValue(value).value;
+    if (!isEqual(convertedValue, value)) {
+      changedValues.set(contactId, convertedValue);
+    }
+  }
+  await patchContacts(
+    transaction,
+    [...changedValues.keys()],
+    (contact, contactId) =>
+      createCustomValuePatch(contact, id, changedValues.get(contactId) ?? null),
+    control,
+  );
+
+  const savedSearches = await getListRecords(
+    transaction,
+    'saved_search',
+    listId,
+  );
+  await transaction.write(
+    savedSearches.map(search => ({
+      type: 'saved_search',
+      id: search.id,
+      patch: {
+        conditions: renameChoicesInConditions(
+          search.payload.conditions,
+          id,
+          draft,
+        ),
+      },
+    })),
+  );
+}
+
 export function updateField(
   services: Services,
-  { id, listId }: CustomField,
+  field: CustomField,
   draft: FieldDraft,
   control: TaskControl = {},
 ): Promise<RecordChange[]> {
-  return services.records.runTransaction(async transaction => {
-    const fields = await getCustomFields(transaction, listId);
-    const field = fields.find(candidate => candidate.id === id);
-    if (!field) {
-      throw new UserError('This field was deleted on another device.');
-    }
-    const patch = parseFieldDraft(
-      draft,
-      fields.filter(other => other !== field),
-    );
-    await transaction.write([{ type: 'custom_field', id, patch }]);
-
-    const convertValue = createValueConverter(
-      field,
-      draft,
-      getConventions(services),
-    );
-    const changedValues = new Map<string, CustomValue | null>();
-    for (const { contactId, value } of await getFieldValues(
-      transaction,
-      field,
-    )) {
-      const convertedValue = convertValue(value).value;
-      if (!isEqual(convertedValue, value)) {
-        changedValues.set(contactId, convertedValue);
-      }
-    }
-    await patchContacts(
-      transaction,
-      [...changedValues.keys()],
-      (contact, contactId) =>
-        createCustomValuePatch(
-          contact,
-          id,
-          changedValues.get(contactId) ?? null,
-        ),
-      control,
-    );
-
-    const savedSearches = await getListRecords(
-      transaction,
-      'saved_search',
-      listId,
-    );
-    await transaction.write(
-      savedSearches.map(search => ({
-        type: 'saved_search',
-        id: search.id,
-        patch: {
-          conditions: renameChoicesInConditions(
-            search.payload.conditions,
-            id,
-            draft,
-          ),
-        },
-      })),
-    );
-  });
+  return services.records.runTransaction(transaction =>
+    writeFieldUpdate(services, transaction, field, draft, control),
+  );
 }
