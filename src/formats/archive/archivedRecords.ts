@@ -1,7 +1,11 @@
 // The elements of an archive's pages. See docs/formats.md.
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
-import { Contact, contactPayloadSchema } from '../../domain/contact';
+import {
+  Contact,
+  ContactPayload,
+  contactPayloadSchema,
+} from '../../domain/contact';
 import { LIMITS } from '../../domain/limits';
 import {
   ContactMethod,
@@ -33,6 +37,8 @@ const archivedContactSchema = contactPayloadSchema
     methods: z.array(archivedMethodSchema),
   });
 export type ArchivedContact = z.infer<typeof archivedContactSchema>;
+
+type SharedValues = Omit<ContactPayload, 'listId'>;
 
 const definitionSchemas = {
   custom_field: PAYLOAD_SCHEMAS.custom_field.refine(
@@ -67,9 +73,9 @@ function createArchivedMethod(method: ContactMethod): ArchivedMethod {
   };
 }
 
-export function createArchivedContact(contact: Contact): ArchivedContact {
+/** Returns the keys that a contact's record and its archived form share, and no others. */
+function pickSharedValues(contact: SharedValues): SharedValues {
   return {
-    id: contact.id,
     givenName: contact.givenName,
     middleName: contact.middleName,
     familyName: contact.familyName,
@@ -81,6 +87,13 @@ export function createArchivedContact(contact: Contact): ArchivedContact {
     createdAt: contact.createdAt,
     deletedAt: contact.deletedAt,
     systemContactId: contact.systemContactId,
+  };
+}
+
+export function createArchivedContact(contact: Contact): ArchivedContact {
+  return {
+    id: contact.id,
+    ...pickSharedValues(contact),
     marked: contact.marked,
     groupIds: contact.groupIds,
     methods: contact.methods.map(createArchivedMethod),
@@ -96,20 +109,7 @@ export function createContactRecords(
     {
       type: 'contact',
       id: contactId,
-      payload: {
-        listId: '',
-        givenName: contact.givenName,
-        middleName: contact.middleName,
-        familyName: contact.familyName,
-        company: contact.company,
-        title: contact.title,
-        photoRef: contact.photoRef,
-        notesRich: contact.notesRich,
-        custom: contact.custom,
-        createdAt: contact.createdAt,
-        deletedAt: contact.deletedAt,
-        systemContactId: contact.systemContactId,
-      },
+      payload: { listId: '', ...pickSharedValues(contact) },
     },
   ];
   contact.methods.forEach((method, order) => {
