@@ -5,7 +5,7 @@ import { TableGrid, TableGridProps } from './TableGrid';
 type ContactTableProps = Omit<TableGridProps, 'width' | 'height'>;
 
 /** The table of contacts with its header and rail. It fills its parent. */
-export const ContactTable = memo(function ContactTable(
+export const ContactTable = memo(function ContactTableComponent(
   props: ContactTableProps,
 ) {
   const [size, setSize] = useState<{ width: number; height: number }>();

@@ -30,7 +30,7 @@ interface LetterRailProps {
 }
 
 /** The A–Z rail: a tap or a drag jumps to the first row of a letter. */
-export const LetterRail = memo(function LetterRail({
+export const LetterRail = memo(function LetterRailComponent({
   height,
   direction,
   railIndex,

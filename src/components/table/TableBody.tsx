@@ -58,7 +58,7 @@ function renderRow({ item, extraData }: LegendListRenderItemProps<string>) {
 }
 
 /** The vertically scrolling rows. */
-export const TableBody = memo(function TableBody({
+export const TableBody = memo(function TableBodyComponent({
   ref,
   rows: { contactIds, viewState, rowCache, rowHeight, windowRowCount },
   selectedContactId,

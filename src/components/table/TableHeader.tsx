@@ -28,7 +28,7 @@ interface TableHeaderProps {
 }
 
 /** The row of column headings, inside the table's horizontal ScrollView. */
-export const TableHeader = memo(function TableHeader({
+export const TableHeader = memo(function TableHeaderComponent({
   geometry,
   height,
   tableHeight,

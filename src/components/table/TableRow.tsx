@@ -24,7 +24,7 @@ interface TableRowProps {
 }
 
 /** One contact. It subscribes to its own cache entry, so a change of the contact renders no other row. */
-export const TableRow = memo(function TableRow({
+export const TableRow = memo(function TableRowComponent({
   contactId,
   isSelected,
   isTabStop,
@@ -102,7 +102,7 @@ export const TableRow = memo(function TableRow({
   );
 });
 
-const ScrollingCells = memo(function ScrollingCells({
+const ScrollingCells = memo(function ScrollingCellsComponent({
   contact,
 }: {
   contact: Contact;

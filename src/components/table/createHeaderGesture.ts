@@ -5,7 +5,8 @@ import type { ColumnDrag } from './useColumnDrag';
 import type { HorizontalScroll } from './useHorizontalScroll';
 
 const LONG_PRESS_MS = 300;
-const SWIPE_DISTANCE = 8;
+/** Below Android's touch slop of 8, at which the ScrollView would take a mouse drag. */
+const SWIPE_DISTANCE = 7;
 
 interface HeaderGestureOptions {
   label: string;

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import Animated, {
+  cancelAnimation,
   scrollTo,
   useAnimatedReaction,
   useAnimatedRef,
@@ -20,8 +21,10 @@ export function useHorizontalScroll({
   const requestedOffset = useSharedValue(0);
   const isPinned = pinnedWidth > 0;
 
-  const onScroll = useAnimatedScrollHandler(event => {
-    offset.set(event.contentOffset.x);
+  const onScroll = useAnimatedScrollHandler({
+    onScroll: event => offset.set(event.contentOffset.x),
+    // Ends the momentum of a swipe on the header.
+    onBeginDrag: () => cancelAnimation(requestedOffset),
   });
   useAnimatedReaction(
     () => requestedOffset.get(),
