@@ -123,10 +123,15 @@ export const pushResponseSchema: SchemaOf<'PushResponse'> = z.object({
   photoResults: z.array(photoResultSchema),
 });
 
-export const pullResponseSchema: SchemaOf<'PullResponse'> = z.object({
-  ...syncResponseShape,
-  records: z.array(storedRecordSchema),
-  cursor: z.string().nullable(),
-  hasMore: z.boolean(),
-  remainingCount: z.number(),
-});
+export const pullResponseSchema: SchemaOf<'PullResponse'> = z
+  .object({
+    ...syncResponseShape,
+    records: z.array(storedRecordSchema),
+    cursor: z.string().nullable(),
+    hasMore: z.boolean(),
+    remainingCount: z.number(),
+  })
+  .refine(
+    page => !page.hasMore || page.records.length > 0,
+    'hasMore needs a page with records',
+  );

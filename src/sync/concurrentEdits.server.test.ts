@@ -8,6 +8,7 @@ import { getAllRecords } from '../database/recordQueries';
 import { createContactEdit } from '../domain/contactEdit';
 import { readCustomValue } from '../domain/customField';
 import { createFieldDraft } from '../domain/fieldDraft';
+import { LIMITS } from '../domain/limits';
 import { createMethodContent } from '../domain/method';
 import {
   createDismissedPairWrite,
@@ -142,6 +143,23 @@ test('a value of the previous type from an offline device reads as empty and sta
   const { custom } = await list.getContact(contactId);
   expect(readCustomValue(numberField, custom)).toBeNull();
   expect(custom[field.id]).toBe('A-17');
+});
+
+test('fields that two devices add past the limit of a list block no pull', async () => {
+  const { phone, tablet, list, listId } = pair;
+  for (const { services } of [phone, tablet]) {
+    await services.records.write(
+      Array.from({ length: LIMITS.fieldsPerList }, (_, order) => ({
+        type: 'custom_field',
+        id: services.createId(),
+        payload: { listId, name: `${order}`, type: 'text', choices: [], order },
+      })),
+    );
+  }
+  await syncPair();
+  expect((await list.getSchema()).customFields).toHaveLength(
+    2 * LIMITS.fieldsPerList,
+  );
 });
 
 test('the deletion of a field keeps a concurrent edit of a contact as a conflict', async () => {

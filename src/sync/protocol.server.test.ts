@@ -59,6 +59,13 @@ test('Device id: a phone restored from a backup writes under a new id, and recor
   });
 });
 
+test('any text reaches the other device unchanged', async () => {
+  const title = 'nul \u0000, lone surrogate \ud83d, emoji 😀, <b>&"\\';
+  await setTitle(pair.phone.services, pair.contactId, title);
+  await syncDevices(pair.phone, pair.tablet);
+  expect(await pair.readContact(pair.tablet)).toMatchObject({ title });
+});
+
 describe('Clock', () => {
   it('dates a write by the server, so a device that is a day behind still wins with a later edit', async () => {
     const { account, phone, contactId, readContact } = pair;

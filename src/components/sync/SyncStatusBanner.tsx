@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLocale } from '../../context/ServicesContext';
 import { useSync } from '../../context/SyncContext';
-import { formatCount } from '../../domain/locale';
 import { countWaitingChanges } from '../../sync/syncStatus';
 import { createThemedStyles } from '../../theme';
 import { Banner, type BannerProps } from '../ui';
-import { describeSavedChanges, describeSyncStatus } from './describeSyncStatus';
+import {
+  describeConflicts,
+  describeSavedChanges,
+  describeSyncStatus,
+} from './describeSyncStatus';
 
 /** Returns the notice for a status that is worth the user's attention, or null. */
 function useStatusNotice(): BannerProps | null {
@@ -46,6 +49,7 @@ export function SyncStatusBanner({ style }: SyncStatusBannerProps) {
   const navigation = useNavigation();
   const locale = useLocale();
   const { conflictCount } = useSync().status;
+  const conflicts = describeConflicts(conflictCount, locale);
   const notice = useStatusNotice();
   if (!notice && conflictCount === 0) {
     return null;
@@ -55,14 +59,9 @@ export function SyncStatusBanner({ style }: SyncStatusBannerProps) {
       {conflictCount > 0 && (
         <Banner
           tone="warning"
-          icon="source-merge"
-          title={`${formatCount(
-            conflictCount,
-            locale,
-            'edit was',
-            'edits were',
-          )} overwritten`}
-          message="Two devices changed the same thing. Both versions are kept."
+          icon={conflicts.icon}
+          title={conflicts.label}
+          message={conflicts.detail}
           action={{
             label: 'Review',
             onPress: () => navigation.navigate('Conflicts', {}),

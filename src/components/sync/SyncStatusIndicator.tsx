@@ -4,7 +4,7 @@ import { useLocale } from '../../context/ServicesContext';
 import { useSync } from '../../context/SyncContext';
 import { createThemedStyles } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
-import { describeSyncStatus } from './describeSyncStatus';
+import { describeConflicts, describeSyncStatus } from './describeSyncStatus';
 
 interface SyncStatusIndicatorProps {
   /** 'bar' (default) suits a bottom bar; 'sidebar' matches the sidebar's rows. */
@@ -12,15 +12,20 @@ interface SyncStatusIndicatorProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The sync status as an icon and a few words. It opens Settings. */
+/** The sync status as an icon and a few words. It opens Settings, or the overwritten edits that it tells of. */
 export function SyncStatusIndicator({
   variant = 'bar',
   style,
 }: SyncStatusIndicatorProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { status } = useSync();
-  const { icon, iconColor, label } = describeSyncStatus(status, useLocale());
+  const locale = useLocale();
+  const { status, state } = useSync();
+  // A wide window rarely shows the list picker and its banner.
+  const showsConflicts = state === 'upToDate' && status.conflictCount > 0;
+  const { icon, iconColor, label } = showsConflicts
+    ? describeConflicts(status.conflictCount, locale)
+    : describeSyncStatus(status, locale);
   const isSidebar = variant === 'sidebar';
   if (!status.isLoaded) {
     return null;
@@ -28,7 +33,11 @@ export function SyncStatusIndicator({
   return (
     <Touchable
       aria-label={`Sync status: ${label}`}
-      onPress={() => navigation.navigate('Settings')}
+      onPress={() =>
+        showsConflicts
+          ? navigation.navigate('Conflicts', {})
+          : navigation.navigate('Settings')
+      }
       style={[styles.indicator, style]}
     >
       <Icon name={icon} color={iconColor} />

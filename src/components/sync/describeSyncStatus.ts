@@ -52,6 +52,18 @@ function describeSyncing({ progress }: SyncStatus): SyncStatusDescription {
   };
 }
 
+export function describeConflicts(
+  conflictCount: number,
+  locale: Locale,
+): SyncStatusDescription {
+  return {
+    icon: 'source-merge',
+    iconColor: 'warning',
+    label: `${formatCount(conflictCount, locale, 'edit', 'edits')} overwritten`,
+    detail: 'Two devices changed the same thing. Both versions are kept.',
+  };
+}
+
 /** Returns the wording of `status`, which every place that shows it shares. */
 export function describeSyncStatus(
   status: SyncStatus,
