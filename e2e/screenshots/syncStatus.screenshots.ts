@@ -44,7 +44,7 @@ describeEachWidth(() => {
       },
     ]);
     await expect(page.getByText('Sign in again to sync')).toBeVisible();
-    await expect(page.getByText('1 edit overwritten')).toBeVisible();
+    await expect(page.getByText('1 edit was overwritten')).toBeVisible();
     await captureScreen(page, 'lists-sync-notices');
   });
 });

@@ -17,9 +17,13 @@ import {
   createMembershipWrite,
   createMethodWrite,
 } from '../domain/recordWrites';
+import { getContact } from '../repositories/ContactRepository';
+import { openStore } from '../store/openStore';
+import { updateView } from '../store/viewSlice';
 import { deleteContacts } from '../usecases/contacts/DeleteContactsUseCase';
 import { setContactsMarked } from '../usecases/contacts/MarkContactsUseCase';
 import { saveContact } from '../usecases/contacts/SaveContactUseCase';
+import { mergeContacts } from '../usecases/duplicates/MergeContactsUseCase';
 import { deleteField } from '../usecases/fields/DeleteFieldUseCase';
 import { setFieldValue } from '../usecases/fields/SetFieldValueUseCase';
 import { updateField } from '../usecases/fields/UpdateFieldUseCase';
@@ -189,6 +193,40 @@ test('a deletion writes only the contact, so its methods and memberships survive
     methods: [{ value: '555 0100' }],
     groupIds: [groupId],
   });
+});
+
+test('opposite merges on two devices leave one contact', async () => {
+  const { phone, tablet, list, contactId } = pair;
+  const otherId = await list.addContact({ givenName: 'Ada', company: 'Acme' });
+  await syncPair();
+  await mergeContacts(phone.services, [contactId, otherId]);
+  await mergeContacts(tablet.services, [otherId, contactId]);
+  await syncPair();
+  expect(await list.getViewContacts()).toMatchObject([
+    { company: 'Acme', methods: [{ value: '555 0100' }] },
+  ]);
+});
+
+test('a date is a YYYY-MM-DD string, and phones and postcodes are text, on every device', async () => {
+  const { tablet, list } = pair;
+  const custom = { [await list.addField('Birthday', 'date')]: '1990-01-01' };
+  const methods = [
+    createMethodContent('phone', { value: '0044' }),
+    createMethodContent('address', { postcode: '01067' }),
+  ];
+  const id = await list.addContact({ givenName: 'Ben', custom, methods });
+  await syncPair();
+  expect(await getContact(tablet.services.database, id)).toMatchObject({
+    custom,
+    methods: [{ value: '0044' }, { postcode: '01067' }],
+  });
+});
+
+test('the active sort is local view state, so it leaves nothing to sync', async () => {
+  const { phone, listId } = pair;
+  const store = await openStore(phone.services.database);
+  store.dispatch(updateView({ listId, changes: { sortLevels: [] } }));
+  expect(await phone.countPendingRecords()).toBe(0);
 });
 
 test('an edit in a list that another device deleted is there when the list is restored', async () => {

@@ -59,7 +59,12 @@ export function describeConflicts(
   return {
     icon: 'source-merge',
     iconColor: 'warning',
-    label: `${formatCount(conflictCount, locale, 'edit', 'edits')} overwritten`,
+    label: `${formatCount(
+      conflictCount,
+      locale,
+      'edit was',
+      'edits were',
+    )} overwritten`,
     detail: 'Two devices changed the same thing. Both versions are kept.',
   };
 }

@@ -24,7 +24,7 @@ test.each<[string, Partial<SyncStatus>]>([
   ['Up to date', {}],
   ['3 pending', { pendingCount: 3, failure: 'offline' }],
   ['2 pending', { pendingPhotoCount: 2 }],
-  ['1 edit overwritten', { conflictCount: 1 }],
+  ['1 edit was overwritten', { conflictCount: 1 }],
   ['Offline', { failure: 'offline' }],
   ['Couldn’t sync', { pendingCount: 3, failure: 'timeout' }],
   [
@@ -48,7 +48,7 @@ test.each<[RegExp, Partial<SyncStatus>]>([
   ],
   [/^Couldn’t reach the server\./, { failure: 'unreachable' }],
   [/^The server refused 1 change\./, { pendingCount: 1, rejectedCount: 1 }],
-  [/^2 edits overwritten$/, { conflictCount: 2 }],
+  [/^2 edits were overwritten$/, { conflictCount: 2 }],
   [/^Sign in again to sync\./, { email: null, isSessionExpired: true }],
 ])('the banner shows %s', async (text, status) => {
   await renderWithStatus(<SyncStatusBanner />, status);
