@@ -1,6 +1,4 @@
-import { getAllRecords } from '../../database/recordQueries';
 import { countDaysLeft } from '../../domain/limits';
-import { createUniqueName } from '../../domain/names';
 import {
   createPhaseControl,
   reportProgress,
@@ -16,6 +14,7 @@ import { ArchiveError } from '../../formats/archive/archiveErrors';
 import type { Manifest } from '../../formats/archive/manifest';
 import type { Services } from '../../services/Services';
 import { buildStagedList } from '../lists/buildStagedList';
+import { createUniqueListName } from '../lists/createUniqueListName';
 import { ArchiveFile, openArchiveFile } from './ArchiveFile';
 import { ArchiveCounts, validateArchive } from './validateArchive';
 
@@ -86,16 +85,6 @@ async function writePages(
   }
 }
 
-async function createListName(
-  { database }: Services,
-  name: string,
-): Promise<string> {
-  const existingNames = (await getAllRecords(database, 'contact_list'))
-    .filter(({ payload }) => payload.deletedAt === null)
-    .map(({ payload }) => payload.name);
-  return createUniqueName(name, existingNames);
-}
-
 /**
  * Makes a new list of the archive at `path`, with new ids. The whole archive is checked before the first
  * record is written. After a refusal, a failure or a cancellation there is no new list and no new photo.
@@ -115,7 +104,7 @@ export async function importArchive(
   );
   const remapper = new RecordRemapper(createId(), createId);
   const list = remapper.remapList({
-    name: await createListName(services, manifest.list.name),
+    name: await createUniqueListName(services.database, manifest.list.name),
     sortLevels: manifest.list.sortLevels,
     createdAt: adapters.clock.now(),
     deletedAt: null,

@@ -4,6 +4,10 @@ import {
   getExportSource,
   readExportedFile,
 } from '../../../dev/testing/exportSupport';
+import {
+  createPickedFile,
+  importPickedFile,
+} from '../../../dev/testing/importFile';
 import { createTestList, TestList } from '../../../dev/testing/TestList';
 import { createMethodContent } from '../../domain/method';
 import { createMethodWrite } from '../../domain/recordWrites';
@@ -66,7 +70,20 @@ test('a header is not a formula', async () => {
   const list = await createTestList();
   await list.addField('=1+1', 'text');
   await list.addContact({ company: 'Acme' });
-  expect(Object.keys((await exportRows(list))[0])).toContain("'=1+1");
+  expect(Object.keys((await exportRows(list))[0])).toContain("'=1+1 [text]");
+});
+
+test('a text field without values is created again by import', async () => {
+  const list = await createTestList();
+  await list.addField('Account', 'text');
+  await list.addContact({ company: 'Acme' });
+  const { services } = list;
+  const file = createPickedFile(services, 'Work.csv', await exportBytes(list));
+  const { listId } = await importPickedFile(services, file);
+  const schema = await new TestList(services, listId ?? '').getSchema();
+  expect(schema.customFields).toMatchObject([
+    { name: 'Account', type: 'text' },
+  ]);
 });
 
 test('visible columns are the only ones, in their order', async () => {
