@@ -4,7 +4,6 @@ import { createMethodContent } from '../src/domain/method';
 import {
   addContacts,
   captureDownload,
-  chooseFile,
   createList,
   expect,
   expectRows,
@@ -23,6 +22,7 @@ import {
   exportFile,
   pauseFileWrites,
 } from './support/exports';
+import { chooseImportFile } from './support/import';
 
 /** Opens a list with a custom field, a group, photos and one deleted contact. */
 async function createWorkList(page: Page): Promise<void> {
@@ -62,11 +62,11 @@ async function createWorkList(page: Page): Promise<void> {
 
 async function importFile(page: Page, buffer: Buffer): Promise<void> {
   await navigateTo(page, 'Import', {});
-  await chooseFile(
-    page,
-    { name: 'Work.kithbook.zip', mimeType: 'application/zip', buffer },
-    () => page.getByRole('button', { name: /^File \(vCard/ }).click(),
-  );
+  await chooseImportFile(page, {
+    name: 'Work.kithbook.zip',
+    mimeType: 'application/zip',
+    buffer,
+  });
 }
 
 async function exportArchive(page: Page): Promise<Buffer> {
