@@ -1,4 +1,3 @@
-import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { Duplex, PDFDocument, PDFName, PrintScaling } from 'pdf-lib';
 import type { FittedLabel } from './fitLabel';
 import type { PrintOffset } from './labelSettings';
@@ -50,13 +49,13 @@ export class LabelDocument {
     const { context } = this.document;
     const offsetX = formatLength(this.offset.x * POINTS_PER_MILLIMETER);
     const offsetY = formatLength(-this.offset.y * POINTS_PER_MILLIMETER);
-    // `drawText` makes several objects per line, which is 100 times slower than writing the operators.
+    // `drawText` shapes each line and makes several objects for it, which takes minutes for 20,000 labels.
     const operators = [
       `1 0 0 1 ${offsetX} ${offsetY} cm 0.4 w`,
       ...polylines.map(formatPolyline),
       ...slots.map(slot => this.formatLabel(slot)),
     ];
-    const content = context.stream(utf8fromString(operators.join('\n')));
+    const content = context.stream(operators.join('\n'));
     const { node } = this.document.addPage([PAGE_WIDTH, PAGE_HEIGHT]);
     node.setFontDictionary(PDFName.of(FONT_KEY), this.embedder.fontRef);
     node.set(PDFName.of('Contents'), context.register(content));

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import uniqBy from 'lodash/uniqBy';
 import { PDFContext, PDFRef, PDFString } from 'pdf-lib';
+import { NON_ASCII } from './labelText';
 import type { PrintFont } from './PrintFont';
 
 /** PDF glyph space has this many units per em. */
@@ -10,6 +11,13 @@ const MAX_CMAP_BLOCK_SIZE = 100;
 
 function formatCode(code: number): string {
   return code.toString(16).padStart(4, '0');
+}
+
+/** Returns the two bytes of `id`, escaped so that neither ends the string or is read as a line break. */
+function encodeGlyphId(id: number): string {
+  return String.fromCharCode(Math.floor(id / 256), id % 256)
+    .replace(/[()\\]/g, '\\$&')
+    .replace(/\r/g, '\\r');
 }
 
 /**
@@ -28,13 +36,14 @@ export class PdfFontEmbedder {
     this.fontRef = context.nextRef();
   }
 
-  /** Returns `text` as a hexadecimal string operand, so no character of it can act as an operator. */
+  /** Returns `text` as a literal string operand, one character per byte. It is half the size of a hexadecimal one. */
   encodeText(text: string): string {
-    let operand = '<';
-    for (const character of text) {
-      operand += this.codes.get(character) ?? this.addCharacter(character);
-    }
-    return `${operand}>`;
+    const characters = NON_ASCII.test(text) ? Array.from(text) : text.split('');
+    const { codes } = this;
+    const encodedCharacters = characters.map(
+      character => codes.get(character) ?? this.addCharacter(character),
+    );
+    return `(${encodedCharacters.join('')})`;
   }
 
   /** Writes the font's objects. Call it after the last `encodeText`. */
@@ -87,7 +96,7 @@ export class PdfFontEmbedder {
   }
 
   private addCharacter(character: string): string {
-    const code = formatCode(this.font.getGlyph(character).id);
+    const code = encodeGlyphId(this.font.getGlyph(character).id);
     this.codes.set(character, code);
     return code;
   }

@@ -4,6 +4,8 @@ import { NON_ASCII } from './labelText';
 /** Printed for a character that the font lacks. */
 const MISSING_CHARACTER = '□';
 
+const ASCII_CODE_COUNT = 128;
+
 export interface PrintGlyph {
   id: number;
   codePoint: number;
@@ -23,9 +25,14 @@ function isCombiningMark(codePoint: number): boolean {
 export class PrintFont {
   readonly source: Font;
   private readonly glyphs = new Map<string, PrintGlyph | null>();
+  private readonly asciiWidths: number[];
 
   constructor(readonly bytes: Uint8Array) {
     this.source = fontkit.create(bytes);
+    this.asciiWidths = Array.from(
+      { length: ASCII_CODE_COUNT },
+      (_, code) => this.getGlyph(String.fromCharCode(code)).width,
+    );
   }
 
   /** Returns null when the font cannot print `character`, which is one code point. */
@@ -56,8 +63,16 @@ export class PrintFont {
   /** Returns the width of `text`, in em. */
   measureText(text: string): number {
     let width = 0;
-    for (const character of text) {
-      width += (this.glyphs.get(character) ?? this.getGlyph(character)).width;
+    // Hermes allocates for each step of a string iterator, so ASCII text takes an index loop.
+    if (NON_ASCII.test(text)) {
+      for (const character of text) {
+        width += this.getGlyph(character).width;
+      }
+    } else {
+      const { asciiWidths } = this;
+      for (let index = 0, { length } = text; index < length; index += 1) {
+        width += asciiWidths[text.charCodeAt(index)];
+      }
     }
     return width;
   }

@@ -56,7 +56,7 @@ describe('a household', () => {
       'Priya Anand and Sam Lee',
       [PRIYA, createAddressee('Sam', { familyName: 'Lee' })],
     ],
-    ['Raj Anand', [RAJ, RAJ]],
+    ['Raj Anand', [RAJ, { ...RAJ, middleName: 'K.' }]],
     [
       'The Anands',
       [PRIYA, RAJ].map(member => ({ ...member, customLines: ['The Anands'] })),

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
-import { ContactName, formatPersonName } from '../../domain/contact';
+import type { ContactName } from '../../domain/contact';
 import { joinParts } from '../../domain/text';
 import type { NameFormat } from './labelSettings';
 
@@ -82,8 +82,11 @@ function formatHouseholdLines(
     isPerson(member) &&
     member.customLines.length === 0 &&
     !(format === 'companyOnly' && member.company !== '');
-  const people = uniqBy(members.filter(hasPersonalName), formatPersonName);
-  const families = groupBy(people, person => `_${person.familyName}`);
+  const people = uniqBy(
+    members.filter(hasPersonalName),
+    person => `${person.givenName}\n${person.familyName}`,
+  );
+  const families = groupBy(people, person => person.familyName);
   const names = uniq([
     ...Object.values(families).map(family => formatFamily(family, format)),
     ...members

@@ -12,7 +12,7 @@ interface LabelArtworkProps {
 }
 
 /** Draws the glyphs of `label` where the PDF prints them. It fills its parent. */
-export const LabelArtwork = memo(function LabelArtwork({
+export const LabelArtwork = memo(function LabelArtworkView({
   label,
   layout,
   outliner,

@@ -55,6 +55,16 @@ test('Next sheet shows the labels of the second sheet', async () => {
   expect(screen.getByLabelText(/^Position 1: Member No0031/)).toBeTruthy();
 });
 
+test('Go to sheet shows that sheet', async () => {
+  await openWithContacts(61);
+  await pressText('Sheet 1 of 3');
+  fireEvent.changeText(await screen.findByLabelText('Sheet number'), '3');
+  await pressText('Go');
+  expect(
+    await screen.findByLabelText(/^Position 1: Member No0061/),
+  ).toBeTruthy();
+});
+
 test('a long view shows its first sheet, and then the count of all labels', async () => {
   await openWithContacts(1000);
   expect(

@@ -71,7 +71,7 @@ export function PreviewPane({
       <Text variant="caption" weight="medium" color="muted" align="center">
         {sheetIndex === 0
           ? `Tap the first unused label · starting at ${startPosition}`
-          : 'This sheet prints on a new page of labels'}
+          : 'This page needs a full sheet of labels'}
       </Text>
       <View
         style={[

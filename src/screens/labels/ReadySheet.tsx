@@ -4,9 +4,9 @@ import { IconTile } from '../../components/IconTile';
 import { Banner, Button, Row, Section, Sheet, Text } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useTask } from '../../hooks/useTask';
+import type { OutputFile } from '../../usecases/export/exportFiles';
 import {
   LabelJob,
-  PdfFile,
   printPdf,
   sharePdf,
 } from '../../usecases/labels/GenerateLabelsUseCase';
@@ -15,7 +15,7 @@ import { OutputButtons, useButtonRowStyles } from './OutputButtons';
 
 export interface ReadyPdf {
   job: LabelJob;
-  file: PdfFile;
+  file: OutputFile;
 }
 
 interface ReadySheetProps {

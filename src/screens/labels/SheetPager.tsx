@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { IconButton, Text } from '../../components/ui';
+import { IconButton, Text, Touchable, useDialogs } from '../../components/ui';
 import { useLocale } from '../../context/ServicesContext';
-import { formatNumber } from '../../domain/locale';
+import { formatNumber, parseNumber } from '../../domain/locale';
 import { createThemedStyles } from '../../theme';
 
 interface SheetPagerProps {
@@ -17,7 +17,31 @@ export function SheetPager({
 }: SheetPagerProps) {
   const styles = useStyles();
   const locale = useLocale();
+  const { promptText } = useDialogs();
   const sheetNumber = formatNumber(sheetIndex + 1, locale);
+  const lastNumber = formatNumber(sheetCount, locale);
+
+  function parseSheetIndex(text: string): number | null {
+    const value = parseNumber(text, locale) ?? 0;
+    return Number.isInteger(value) && value >= 1 && value <= sheetCount
+      ? value - 1
+      : null;
+  }
+
+  function promptForSheet() {
+    promptText({
+      title: 'Go to sheet',
+      label: 'Sheet number',
+      confirmLabel: 'Go',
+      inputProps: { inputMode: 'numeric' },
+      validate: text =>
+        parseSheetIndex(text) === null
+          ? `Enter a number from 1 to ${lastNumber}.`
+          : null,
+      onSubmit: text => onChange(parseSheetIndex(text) ?? sheetIndex),
+    });
+  }
+
   return (
     <View style={styles.pager}>
       <IconButton
@@ -26,17 +50,22 @@ export function SheetPager({
         isDisabled={sheetIndex === 0}
         onPress={() => onChange(sheetIndex - 1)}
       />
-      <Text
-        variant="bodySmall"
-        weight="medium"
-        color="secondary"
-        align="center"
-        isTabular
-        aria-live="polite"
+      <Touchable
+        accessibilityHint="Goes to another sheet"
+        onPress={promptForSheet}
         style={styles.label}
       >
-        {`Sheet ${sheetNumber} of ${formatNumber(sheetCount, locale)}`}
-      </Text>
+        <Text
+          variant="bodySmall"
+          weight="medium"
+          color="secondary"
+          align="center"
+          isTabular
+          aria-live="polite"
+        >
+          {`Sheet ${sheetNumber} of ${lastNumber}`}
+        </Text>
+      </Touchable>
       <IconButton
         icon="chevron-right"
         label="Next sheet"
@@ -47,7 +76,13 @@ export function SheetPager({
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   pager: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
-  label: { flexShrink: 1 },
+  label: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.lg,
+  },
 }));

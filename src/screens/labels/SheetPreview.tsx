@@ -22,7 +22,7 @@ interface SheetPreviewProps {
 }
 
 /** One sheet as it prints. The first sheet is also the start-position grid. */
-export const SheetPreview = memo(function SheetPreview({
+export const SheetPreview = memo(function SheetPreviewView({
   plan: { font, layout, labels },
   startPosition,
   sheetIndex,

@@ -6,12 +6,12 @@ import type { LabelFormat } from '../../formats/labels/labelSettings';
 import type { PrintFont } from '../../formats/labels/PrintFont';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import {
+  DRAFT_CONTACT_COUNT,
   loadPrintFont,
   planLabels,
 } from '../../usecases/labels/PlanLabelsUseCase';
 
-/** A longer view first shows a draft from this many contacts, so the first sheet appears at once. */
-const DRAFT_CONTACT_COUNT = 200;
+/** A view of this many contacts first shows a draft, so the first sheet appears at once. */
 const MIN_COUNT_FOR_DRAFT = 1000;
 /** Progress renders in this many steps. */
 const PROGRESS_STEP_COUNT = 20;

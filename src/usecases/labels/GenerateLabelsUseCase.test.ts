@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk';
+import range from 'lodash/range';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { importDiskFile } from '../../../dev/testing/importFile';
 import {
@@ -86,6 +88,28 @@ test('PDF syntax in a name prints as text', async () => {
     await renderLabelPdf(list, await planListLabels(list)),
   );
   expect(page.texts[0].text).toBe(name);
+});
+
+test('every Latin, Greek and Cyrillic letter reads back unchanged', async () => {
+  const letters = [
+    ...range(0xc0, 0x180),
+    ...range(0x391, 0x3ca),
+    ...range(0x400, 0x460),
+    ...range(0x1ea0, 0x1efa),
+  ]
+    .map(codePoint => String.fromCodePoint(codePoint))
+    .filter(
+      character =>
+        /\p{Letter}/u.test(character) &&
+        character === character.normalize('NFKC'),
+    );
+  const streets = chunk(letters, 16).map(line => line.join(''));
+  const list = await createLabelList(
+    streets.map(street => createLabelContact('Name', { street })),
+  );
+  const pages = readPdf(await renderLabelPdf(list, await planListLabels(list)));
+  const texts = pages.flatMap(page => page.texts.map(({ text }) => text));
+  expect(texts).toEqual(expect.arrayContaining(streets));
 });
 
 test('the offset moves the text on a US Letter page', async () => {

@@ -11,17 +11,16 @@ import type { PrintOffset } from '../../formats/labels/labelSettings';
 import { countSheets, layOutSheet } from '../../formats/labels/sheetLayouts';
 import { FILE_CHUNK_BYTES } from '../../platform/FileSystem';
 import type { Services } from '../../services/Services';
-import { createDatedName, createOutputFile } from '../export/exportFiles';
+import {
+  createDatedName,
+  createOutputFile,
+  OutputFile,
+} from '../export/exportFiles';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Bounds the time for which drawing occupies the JavaScript thread. */
 const SHEET_BATCH_SIZE = 20;
 const DRAW_FRACTION = 0.6;
-
-export interface PdfFile {
-  path: string;
-  name: string;
-}
 
 export interface LabelJob {
   plan: LabelPlan;
@@ -36,7 +35,7 @@ async function writePdf(
   document: LabelDocument,
   name: string,
   control: TaskControl,
-): Promise<PdfFile> {
+): Promise<OutputFile> {
   const bytes = await document.save();
   return createOutputFile(services, `${name}.pdf`, async writer => {
     for (let offset = 0; offset < bytes.length; offset += FILE_CHUNK_BYTES) {
@@ -54,7 +53,7 @@ export async function generateLabelPdf(
   services: Services,
   { plan, title, startPosition, offset }: LabelJob,
   control: TaskControl = {},
-): Promise<PdfFile> {
+): Promise<OutputFile> {
   const { font, layout, labels } = plan;
   if (
     !Number.isInteger(startPosition) ||
@@ -88,7 +87,7 @@ export async function generateAlignmentPdf(
   services: Services,
   { font, layout }: Pick<LabelPlan, 'font' | 'layout'>,
   offset: PrintOffset,
-): Promise<PdfFile> {
+): Promise<OutputFile> {
   const name = `Alignment page ${layout.labelCount} per sheet`;
   const document = await LabelDocument.create(font, offset, name);
   addAlignmentPage(document, font, layout);
@@ -98,7 +97,7 @@ export async function generateAlignmentPdf(
 /** Opens the share sheet. Returns false when the user closes it without sharing. */
 export function sharePdf(
   { adapters }: Services,
-  file: PdfFile,
+  file: OutputFile,
 ): Promise<boolean> {
   return adapters.sharer.shareFile(file.path, 'application/pdf');
 }
@@ -106,7 +105,7 @@ export function sharePdf(
 /** Opens the print sheet. Returns false when the system reports that the user cancelled; Android never does. */
 export function printPdf(
   { adapters }: Services,
-  file: PdfFile,
+  file: OutputFile,
 ): Promise<boolean> {
   return adapters.printer.printPdf(file.path, file.name);
 }

@@ -12,6 +12,9 @@ import type { ExportSource } from '../export/ExportVcardUseCase';
 import { readContactPages } from '../export/readContactPages';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
+/** Enough contacts to fill the first sheet of a preview. */
+export const DRAFT_CONTACT_COUNT = 200;
+
 /** Bounds the time for which fitting occupies the JavaScript thread. */
 const FIT_BATCH_SIZE = 500;
 const READ_FRACTION = 0.7;
