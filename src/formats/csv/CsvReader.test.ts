@@ -100,6 +100,10 @@ describe('quotes', () => {
   });
 });
 
+test('NUL padding is removed', () => {
+  expect(readCsv('Name,City\nAda\0\0,Leeds').rows).toEqual([['Ada', 'Leeds']]);
+});
+
 test('any cells survive any chunk size', () => {
   const cellArbitrary = fc
     .string({ unit: fc.constantFrom(...'a,;"\n é🌸') })

@@ -22,6 +22,17 @@ const GOOGLE_HEADER = /^(\S+ \d+ - (Value|Formatted)|Group Membership)$/i;
 /** "Venn, Marisol", but not "Acme, Inc." or "Rooke, Jr.". */
 const FAMILY_NAME_FIRST = /^([^\s,]+), *(?!(?:Inc|LLC|Ltd|Jr|Sr)\b)([^,]+)$/i;
 
+function isGoogleColumn(
+  { header, samples }: CsvColumn,
+  { target }: ColumnMapping,
+): boolean {
+  if (header === 'Labels') {
+    return samples.some(sample => sample.includes(GOOGLE_SEPARATOR));
+  }
+  // A custom field can have a header like Google's, from an earlier import.
+  return target !== 'field' && GOOGLE_HEADER.test(header);
+}
+
 function readFullName(contact: ImportedContact, fullName: string): void {
   const match =
     fullName === contact.company ? null : FAMILY_NAME_FIRST.exec(fullName);
@@ -33,10 +44,8 @@ export function createRowReader(
   columns: CsvColumn[],
   mappings: ColumnMapping[],
 ): (cells: string[]) => ImportedContact {
-  // A custom field can have a header like Google's, from an earlier import.
-  const isGoogle = columns.some(
-    (column, index) =>
-      mappings[index].target !== 'field' && GOOGLE_HEADER.test(column.header),
+  const isGoogle = columns.some((column, index) =>
+    isGoogleColumn(column, mappings[index]),
   );
   const methodGroups = groupMethodColumns(mappings);
   const otherColumns = columns
@@ -81,7 +90,7 @@ export function createRowReader(
           addBirthday(contact, text);
           break;
         case 'groups':
-          for (const name of isGoogle || text.includes(GOOGLE_SEPARATOR)
+          for (const name of isGoogle
             ? text.split(GOOGLE_SEPARATOR)
             : parseList(text)) {
             addGroupName(contact, name.trim());

@@ -31,7 +31,7 @@ function countFilledCells(row: string[]): number {
   return row.filter(cell => !isBlank(cell)).length;
 }
 
-function isPhoneNumber(cell: string): boolean {
+export function isPhoneNumber(cell: string): boolean {
   return (
     PHONE_NUMBER.test(cell) && extractDigits(cell).length >= MIN_PHONE_DIGITS
   );

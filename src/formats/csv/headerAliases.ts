@@ -14,7 +14,7 @@ function indexAliases<Value>(entries: [Value, string][]): Map<string, Value> {
 export const TARGETS_BY_ALIAS = indexAliases<SimpleTarget>([
   [
     'givenName',
-    'firstname first givenname given forename fname christianname contactfirstname vorname prenom nombre voornaam nome primeironome',
+    'firstname first givenname givennames given forename fname christianname contactfirstname vorname prenom nombre voornaam nome primeironome',
   ],
   [
     'middleName',
@@ -34,7 +34,7 @@ export const TARGETS_BY_ALIAS = indexAliases<SimpleTarget>([
   ],
   [
     'title',
-    'title jobtitle position organizationtitle organization1title job designation fonction poste cargo puesto functie',
+    'title jobtitle position organizationtitle organization1title job role designation fonction poste cargo puesto functie',
   ],
   [
     'birthday',
@@ -127,7 +127,7 @@ export const METHOD_PARTS_BY_ALIAS = indexAliases<[MethodKind, MethodPart]>([
   ],
   [
     ['address', 'region'],
-    'state region province county stateprovince stateregion bundesland bundeslandkanton provincia provincie',
+    'state region province county stateprovince stateregion depregion bundesland bundeslandkanton provincia provincie',
   ],
   [
     ['address', 'postcode'],

@@ -91,6 +91,25 @@ test('"Title" is a form of address beside a job title', async () => {
   ).toMatchObject({ title: 'Owner', notes: 'Title: Dr.' });
 });
 
+test('"Title" is a form of address when its values are', async () => {
+  expect(await importRow({ Title: 'Mrs', Name: 'Ada Reed' })).toMatchObject({
+    title: '',
+    notes: 'Title: Mrs',
+  });
+});
+
+test('a header that is only a label takes its kind from the values', async () => {
+  const { methods } = await importRow({
+    Name: 'Ada',
+    Home: '(202) 555-0100',
+    Work: 'ada@example.com',
+  });
+  expect(methods).toMatchObject([
+    { kind: 'phone', label: 'Home' },
+    { kind: 'email', label: 'Work' },
+  ]);
+});
+
 test('numbered address lines make one street', async () => {
   const { addresses } = await importRow({
     Name: 'Ada',

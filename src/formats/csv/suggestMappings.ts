@@ -4,6 +4,8 @@ import { foldText } from '../../domain/text';
 import type { FieldDefinition } from '../records/ImportRecord';
 import type { ColumnMapping, MethodMapping } from './ColumnMapping';
 import type { CsvColumn } from './CsvColumn';
+import { isPhoneNumber } from './findLayout';
+import { LABELS_BY_WORD } from './headerAliases';
 import { parseFieldHeader } from './kithbookHeaders';
 import { getHeaderAlias, recognizeHeader } from './recognizeHeader';
 
@@ -19,12 +21,44 @@ const SINGLE_COLUMN_TARGETS = new Set([
   'birthday',
 ]);
 
-/** Applies the meanings that depend on the other headers. */
+const FORM_OF_ADDRESS =
+  /^(Mrs?|Ms|Miss|Mx|Dr|Prof|Rev|Sir|M|Mme|Herr|Frau)\.?$/i;
+
+/** Recognises a column by its values when its header is missing or only a label, such as "Home". */
+function recognizeSamples({ header, samples }: CsvColumn): Suggestion {
+  const label = /^Column \d+$/.test(header)
+    ? ''
+    : LABELS_BY_WORD.get(getHeaderAlias(header));
+  if (label === undefined || samples.length === 0) {
+    return null;
+  }
+  const method = {
+    target: 'method',
+    part: 'value',
+    label,
+    number: '',
+  } as const;
+  if (samples.every(isValidEmail)) {
+    return { ...method, kind: 'email' };
+  }
+  return samples.every(isPhoneNumber) ? { ...method, kind: 'phone' } : null;
+}
+
+/** Applies the meanings that depend on the values or on the other headers. */
 function resolveAmbiguity(
   suggestion: Suggestion,
-  alias: string,
+  column: CsvColumn,
   targets: (string | undefined)[],
 ): Suggestion {
+  const alias = getHeaderAlias(column.header);
+  const { samples } = column;
+  if (
+    /^(title|titre|titel)$/.test(alias) &&
+    samples.length > 0 &&
+    samples.every(sample => FORM_OF_ADDRESS.test(sample))
+  ) {
+    return { target: 'detail' };
+  }
   // Beside "Job Title", Outlook's "Title" is "Dr." or "Ms".
   if (
     alias === 'title' &&
@@ -91,18 +125,6 @@ function suggestOtherMapping(
   if (column.samples.length === 0) {
     return { target: 'ignore' };
   }
-  if (
-    /^Column \d+$/.test(column.header) &&
-    column.samples.every(isValidEmail)
-  ) {
-    return {
-      target: 'method',
-      kind: 'email',
-      part: 'value',
-      label: '',
-      number: '',
-    };
-  }
   const name = createUniqueName(
     column.header.replace(/\s+/g, ' '),
     newFieldNames,
@@ -132,8 +154,9 @@ export function suggestMappings(
   const usedTargets = new Set<string>();
   const newFieldNames: string[] = [];
   return columns.map((column, index) => {
-    const alias = getHeaderAlias(column.header);
-    const suggestion = resolveAmbiguity(recognized[index], alias, targets);
+    const suggestion =
+      resolveAmbiguity(recognized[index], column, targets) ??
+      recognizeSamples(column);
     if (suggestion === null || usedTargets.has(suggestion.target)) {
       return suggestOtherMapping(column, fields, newFieldNames);
     }

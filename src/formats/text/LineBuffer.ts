@@ -16,7 +16,8 @@ export class LineBuffer {
   constructor(private readonly maxLineLength: number) {}
 
   takeLines(chunk: string): string {
-    const rawText = this.trailingReturns + chunk;
+    // Fixed-width exports pad with NUL, which is never text.
+    const rawText = this.trailingReturns + chunk.replaceAll('\0', '');
     // A carriage return at the end of a chunk can be the start of a longer line ending.
     this.trailingReturns = /\r*$/.exec(rawText.slice(-2))?.[0] ?? '';
     const text = normalizeLineEndings(
