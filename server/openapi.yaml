@@ -147,7 +147,7 @@ paths:
           schema: { $ref: '#/components/schemas/ChangeTag' }
         - name: limit
           in: query
-          description: The maximum record count. A page also ends after about 4 MiB of payloads.
+          description: The maximum record count. A page also ends after about 4 MiB of payloads and versions.
           schema: { type: integer, minimum: 1, maximum: 5000, default: 5000 }
       responses:
         '200':
@@ -377,10 +377,11 @@ components:
       type: object
       description: |
         The payload of a `conflict` record: the version that lost. Its `payload` is null when
-        a deletion lost to an edit. The conflict's own envelope has `deviceId` "server",
-        `versions` {"server": 1} and the loser's `updatedAt`; a device dismisses it with an
-        ordinary tombstone. The types `conflict`, `contact_mark`, `list_layout` and
-        `group_membership` make no conflicts.
+        a deletion lost to an edit. A conflict that the server writes has `deviceId` "server",
+        `versions` {"server": 1} and the loser's `updatedAt`. A device also writes one, as an
+        ordinary record, when a save overwrites a version that arrived during the edit. A
+        tombstone dismisses either kind. The types `conflict`, `contact_mark`, `list_layout`
+        and `group_membership` make no conflicts.
       required: [recordType, recordId, updatedAt, deviceId, versions, payload]
       properties:
         recordType: { $ref: '#/components/schemas/RecordType' }

@@ -14,7 +14,8 @@ CREATE TABLE records (
     purged        boolean NOT NULL,
     -- json, because jsonb refuses \u0000 and lone surrogates. A tombstone is the JSON null.
     payload       json NOT NULL,
-    payload_bytes integer NOT NULL,
+    -- The length of payload and versions, which the size limits of responses count.
+    size_bytes    integer NOT NULL,
     -- The payload's photoRef, or ''.
     photo_hash    text COLLATE "C" NOT NULL,
     -- The conflict record of the version that this one displaced, or ''.

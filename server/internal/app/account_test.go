@@ -73,3 +73,31 @@ func TestSignInAfterDeletionCreatesAnotherAccount(t *testing.T) {
 	assert.NotEqual(t, deleted.accountID, server.signIn(aliceEmail).accountID)
 	assert.Equal(t, http.StatusUnauthorized, deleted.getPullStatus())
 }
+
+func TestPushOfAPhotoDuringAccountDeletionIsUnauthorized(t *testing.T) {
+	server := startServer(t)
+	alice, portrait := server.signIn(aliceEmail), newPhoto("alice")
+	alice.pushRecord(newContact("1", `{}`))
+	unblock := server.blockRecord("1")
+	waitForDeletion := runInBackground(func() response { return alice.send(http.MethodDelete, "/account", nil) })
+	server.waitForConnections(1, isWaitingForLock)
+	waitForPush := runInBackground(func() response {
+		return alice.send(http.MethodPost, "/sync/push", object{"records": []envelope{newContactWithPhoto("2", portrait)}})
+	})
+	server.waitForConnections(2, isWaitingForLock)
+
+	unblock()
+
+	require.Equal(t, http.StatusNoContent, waitForDeletion().status)
+	assert.Equal(t, http.StatusUnauthorized, waitForPush().status)
+	assert.Zero(t, server.countRows("records")+server.countRows("photos"))
+}
+
+func TestAccountDeletionClosesOpenSockets(t *testing.T) {
+	alice := startServer(t).signIn(aliceEmail)
+	socket := alice.openSocket(1)
+
+	alice.deleteAccount()
+
+	assert.Equal(t, closeUnauthorized, readCloseCode(t, socket))
+}

@@ -148,3 +148,16 @@ func TestConflictOfTheLargestRecordCanBePushedBack(t *testing.T) {
 
 	assert.Equal(t, "accepted", server.signIn(bobEmail).pushRecord(conflict.envelope).Status)
 }
+
+func TestConflictWrittenByADeviceSyncsUntilItIsDismissed(t *testing.T) {
+	alice := startServer(t).signIn(aliceEmail)
+	conflict := newContact("local", `{"recordType":"contact","recordId":"1","updatedAt":900,"deviceId":"tablet","versions":{"tablet":1},"payload":{}}`)
+	conflict.Type = "conflict"
+	dismissal := editRecord(conflict, "tablet", 2000, `null`)
+
+	alice.pushRecord(conflict)
+	assert.Equal(t, []envelope{conflict}, alice.pullEnvelopes())
+
+	alice.pushRecords(dismissal, conflict)
+	assert.Equal(t, []envelope{dismissal}, alice.pullEnvelopes())
+}

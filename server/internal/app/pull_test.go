@@ -125,3 +125,59 @@ func TestMalformedTagGives410(t *testing.T) {
 		assert.Equal(t, "unknown_tag", alice.send(http.MethodGet, "/sync/pull?since="+tag, nil).errorCode, tag)
 	}
 }
+
+func buildContacts(count int) []envelope {
+	contacts := make([]envelope, count)
+	for index := range contacts {
+		contacts[index] = newContact(fmt.Sprint(index), `{}`)
+	}
+	return contacts
+}
+
+func TestLongPageHoldsEveryRecordInOrder(t *testing.T) {
+	server := startServer(t)
+	for _, count := range []int{200, 201} {
+		user, expected := server.signIn(fmt.Sprintf("user%d@example.com", count)), buildContacts(count)
+		user.pushRecords(expected...)
+
+		assert.Equal(t, expected, user.pullEnvelopes())
+	}
+}
+
+func TestPulledIDsKeepQuotesAndBackslashes(t *testing.T) {
+	alice := startServer(t).signIn(aliceEmail)
+	contact := editRecord(newContact(`"a\`, `{}`), `\"b`, 2000, `{}`)
+	alice.pushRecord(contact)
+
+	assert.Equal(t, []envelope{contact}, alice.pullEnvelopes())
+}
+
+func TestDatabaseFailureDuringAPullEndsThePageAtTheLastRecordSent(t *testing.T) {
+	server := startServer(t)
+	alice := server.signIn(aliceEmail)
+	alice.pushRecords(buildContacts(200)...)
+	// Reading the record with sequence 151 divides by zero.
+	require.NoError(t, server.app.DB.Exec(`
+		ALTER TABLE records RENAME TO stored_records;
+		ALTER TABLE stored_records RENAME stored_at TO original_stored_at;
+		CREATE VIEW records AS SELECT *, original_stored_at + 0 / (sequence - 151) AS stored_at FROM stored_records`).Error)
+
+	actual := alice.pullPage("")
+
+	require.Len(t, actual.Records, 150)
+	assert.Equal(t, actual.Records[149].ChangeTag, actual.Cursor)
+	assert.True(t, actual.HasMore)
+	assert.Equal(t, "internal", alice.send(http.MethodGet, "/sync/pull?since="+actual.Cursor, nil).errorCode)
+}
+
+func TestVersionsCountTowardThePageByteLimit(t *testing.T) {
+	alice, contacts := startServer(t).signIn(aliceEmail), buildContacts(100)
+	for _, contact := range contacts {
+		for index := range 499 {
+			contact.Versions[fmt.Sprintf("%0100d", index)] = 1
+		}
+	}
+	alice.pushRecords(contacts...)
+
+	assert.True(t, alice.pullPage("").HasMore)
+}

@@ -6,6 +6,7 @@ import (
 	"io"
 	"maps"
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 
@@ -110,4 +111,24 @@ func TestRecordsPastTheResponseLimitAreDeferred(t *testing.T) {
 	assert.Equal(t, "superseded", results[16].Status)
 	assert.Equal(t, failure{HTTPStatus: 429, Code: "retry_later"}, results[17].Error)
 	assert.Equal(t, "superseded", alice.pushRecord(ancestors[17]).Status)
+}
+
+func TestRepeatedKeyCannotMultiplyALargeRecordInTheResponse(t *testing.T) {
+	alice, ancestor := startServer(t).signIn(aliceEmail), newContact("1", `{}`)
+	large := editRecord(ancestor, "tablet", 2000, buildPayload(mebibyte, "a"))
+
+	results := alice.pushRecords(append([]envelope{large}, slices.Repeat([]envelope{ancestor}, 20)...)...).Results
+
+	assert.Equal(t, "retry_later", results[20].Error.Code)
+}
+
+func TestConflictsCountTowardTheResponseLimit(t *testing.T) {
+	alice := startServer(t).signIn(aliceEmail)
+	older, newer := buildConcurrentEdits("1")
+	older.Payload = json.RawMessage(buildPayload(mebibyte, "a"))
+	alice.pushRecords(older, newer)
+
+	results := alice.pushRecords(slices.Repeat([]envelope{newer}, 20)...).Results
+
+	assert.Equal(t, "retry_later", results[19].Error.Code)
 }

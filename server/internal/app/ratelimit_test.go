@@ -3,6 +3,7 @@ package app_test
 import (
 	"fmt"
 	"net/http"
+	"slices"
 	"strconv"
 	"testing"
 	"time"
@@ -108,4 +109,15 @@ func TestAddressesOfOneIPv6PrefixAreOneClient(t *testing.T) {
 	server.newForwardedClient("2001:db8::1").requestCode(aliceEmail)
 
 	assert.Equal(t, "rate_limited", server.newForwardedClient("2001:db8::2").requestCode(bobEmail).errorCode)
+}
+
+func TestConcurrentAttemptsCannotExceedTheAddressLimit(t *testing.T) {
+	server := startServer(t, trustLoopbackProxy)
+
+	errorCodes := runConcurrently(30, func(index int) string {
+		return server.newForwardedClient(fmt.Sprint("192.0.2.", index)).verifyCode(aliceEmail, incorrectCode).errorCode
+	})
+
+	expected := slices.Concat(slices.Repeat([]string{"code_incorrect"}, 20), slices.Repeat([]string{"rate_limited"}, 10))
+	assert.ElementsMatch(t, expected, errorCodes)
 }

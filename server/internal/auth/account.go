@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"kithbook/server/internal/live"
 )
 
 // DeleteAccount removes every row of userID, and lists the user in deleted_users so that the
@@ -20,6 +22,10 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 			return err
 		}
 		if err := tx.Exec("DELETE FROM records WHERE user_id = ?", userID).Error; err != nil {
+			return err
+		}
+		// Each open socket checks its session on a notification, and closes.
+		if err := live.Notify(tx, userID); err != nil {
 			return err
 		}
 		return tx.Exec("INSERT INTO deleted_users (user_id, deleted_at) VALUES (?, ?) ON CONFLICT DO NOTHING", userID, s.Now()).Error

@@ -25,6 +25,9 @@ const (
 	// The first term lets PostgreSQL use the partial index records_by_photo.
 	isReferenced = `EXISTS (SELECT FROM records
 		WHERE records.photo_hash <> '' AND records.user_id = photos.user_id AND records.photo_hash = photos.hash)`
+	// Account deletion locks the users row and then the photo rows. A statement that locks
+	// several photo rows takes the same order, or the two could deadlock.
+	lockedUserID = "(SELECT id FROM users WHERE id = ? FOR KEY SHARE)"
 )
 
 // ErrUnavailable reports a failure of the blob store.
@@ -134,11 +137,11 @@ func (s *Service) register(ctx context.Context, userID uuid.UUID, hashes []strin
 	err := s.DB.WithContext(ctx).Raw(`
 		WITH registered AS (
 			INSERT INTO photos (user_id, hash, is_stored, registered_at)
-			SELECT DISTINCT users.id, hash COLLATE "C", false, ?::timestamptz
-			FROM users, unnest(?::text[]) AS hash WHERE users.id = ? ORDER BY 2
+			SELECT DISTINCT owner.id, hash COLLATE "C", false, ?::timestamptz
+			FROM `+lockedUserID+` AS owner, unnest(?::text[]) AS hash ORDER BY 2
 			ON CONFLICT (user_id, hash) DO UPDATE SET registered_at = excluded.registered_at, unreferenced_since = NULL
 			RETURNING hash, is_stored)
-		SELECT hash FROM registered WHERE is_stored`, s.Now(), database.BindArray(hashes), userID).Scan(&storedHashes).Error
+		SELECT hash FROM registered WHERE is_stored`, s.Now(), userID, database.BindArray(hashes)).Scan(&storedHashes).Error
 	if err != nil {
 		return nil, fmt.Errorf("register photos: %w", err)
 	}
@@ -151,7 +154,7 @@ func (s *Service) setStored(ctx context.Context, userID uuid.UUID, hashes []stri
 	}
 	err := s.DB.WithContext(ctx).Exec(`
 		UPDATE photos SET is_stored = ? WHERE (user_id, hash) IN (
-			SELECT user_id, hash FROM photos WHERE user_id = ? AND hash = ANY(?::text[]) ORDER BY hash FOR UPDATE)`,
+			SELECT user_id, hash FROM photos WHERE user_id = `+lockedUserID+` AND hash = ANY(?::text[]) ORDER BY hash FOR UPDATE)`,
 		isStored, userID, database.BindArray(hashes)).Error
 	if err != nil {
 		return fmt.Errorf("update is_stored of photos: %w", err)

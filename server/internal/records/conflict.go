@@ -9,7 +9,7 @@ import (
 	"maps"
 )
 
-// serverDeviceID is the author of every conflict record.
+// serverDeviceID is the author of the conflict records that a push produces.
 const serverDeviceID = "server"
 
 var typesWithoutConflicts = map[string]bool{

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"maps"
 	"net/http"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -16,10 +17,14 @@ import (
 const (
 	// MaxPushRecords is the record limit of one push.
 	MaxPushRecords = 5000
-	// maxLoadedBytes bounds the stored payloads that one push reads and returns.
-	maxLoadedBytes = 16 << 20
+	// maxStoredBytes bounds the stored records that one push reads, and those that it returns.
+	// It admits 16 of the largest payloads with ordinary version vectors.
+	maxStoredBytes = 16 * (maxPayloadBytes + 1<<10)
 	tokenLength    = 12
 )
+
+var retryLaterRejection = &Rejection{HTTPStatus: http.StatusTooManyRequests, Code: "retry_later",
+	Message: "the response reached its size limit; push the record again"}
 
 // PushOutcome holds one result per pushed record, in order.
 type PushOutcome struct {
@@ -30,7 +35,7 @@ type PushOutcome struct {
 // Push stores the winning versions of records in one transaction. seenTag is the newest tag
 // that the device has seen.
 func (s *Service) Push(ctx context.Context, userID uuid.UUID, seenTag Tag, records []Incoming) (PushOutcome, error) {
-	outcome := PushOutcome{Results: make([]Result, len(records))}
+	var outcome PushOutcome
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// The lock lasts until commit, so sequences become visible in order and a pull
 		// cannot skip a slow push.
@@ -52,10 +57,8 @@ func (s *Service) Push(ctx context.Context, userID uuid.UUID, seenTag Tag, recor
 			latest:         Tag{sequence: latest.sequence, token: rand.Text()[:tokenLength]},
 			now:            s.Now().UnixMilli(),
 		}
-		for index := range records {
-			if outcome.Results[index], err = changes.resolve(&records[index]); err != nil {
-				return err
-			}
+		if outcome.Results, err = changes.resolveAll(records); err != nil {
+			return err
 		}
 		if len(changes.writes) == 0 {
 			outcome.LatestTag = latest
@@ -87,28 +90,44 @@ func loadCurrent(tx *gorm.DB, userID uuid.UUID, records []Incoming) (map[Key]*St
 		return nil, err
 	}
 
-	var contestedKeys []Key
-	loadedBytes := 0
+	contestedKeys := make([][]Key, len(records))
 	for index := range records {
-		record := &records[index]
-		stored := current[record.envelope.Key]
-		if record.rejection != nil || stored == nil || isPlainUpdate(&record.envelope, &stored.Envelope) {
-			continue
-		}
-		if loadedBytes > maxLoadedBytes {
-			record.rejection = &Rejection{HTTPStatus: http.StatusTooManyRequests, Code: "retry_later",
-				Message: "the response reached its size limit; push the record again"}
-			continue
-		}
-		loadedBytes += stored.payloadBytes
-		contestedKeys = append(contestedKeys, stored.Key, deriveConflictKey(&record.envelope))
-		if !stored.includes(&record.envelope) {
-			contestedKeys = append(contestedKeys, deriveConflictKey(&stored.Envelope))
-		} else if stored.conflictID != "" {
-			contestedKeys = append(contestedKeys, Key{Type: conflictType, ID: stored.conflictID})
-		}
+		contestedKeys[index] = listContestedKeys(&records[index], current[records[index].envelope.Key])
 	}
-	contested, err := findRecords(tx, userID, contestedKeys, withPayload)
-	maps.Copy(current, contested)
+	// A conflict record can be far larger than its winner, so its size is read first.
+	contested, err := findRecords(tx, userID, slices.Concat(contestedKeys...), withoutPayload)
+	if err != nil {
+		return nil, err
+	}
+
+	var admittedKeys []Key
+	loadedBytes := 0
+	for index, keys := range contestedKeys {
+		if len(keys) > 0 && loadedBytes > maxStoredBytes {
+			records[index].rejection = retryLaterRejection
+			continue
+		}
+		for _, key := range keys {
+			loadedBytes += contested[key].getSizeBytes()
+		}
+		admittedKeys = append(admittedKeys, keys...)
+	}
+	loaded, err := findRecords(tx, userID, admittedKeys, withPayload)
+	maps.Copy(current, loaded)
 	return current, err
+}
+
+// listContestedKeys returns the keys whose payloads are needed to resolve record against stored.
+func listContestedKeys(record *Incoming, stored *Stored) []Key {
+	if record.rejection != nil || stored == nil || isPlainUpdate(&record.envelope, &stored.Envelope) {
+		return nil
+	}
+	keys := []Key{stored.Key, deriveConflictKey(&record.envelope)}
+	if !stored.includes(&record.envelope) {
+		return append(keys, deriveConflictKey(&stored.Envelope))
+	}
+	if stored.conflictID != "" {
+		return append(keys, Key{Type: conflictType, ID: stored.conflictID})
+	}
+	return keys
 }

@@ -53,8 +53,27 @@ type Stored struct {
 
 	// conflictID names the conflict record of the version that this one displaced.
 	conflictID string
-	// payloadBytes is known before Payload is loaded; Payload is nil until then.
-	payloadBytes int
+	// sizeBytes is the length of Payload and Versions as JSON. It is known before Payload is
+	// loaded; Payload is nil until then.
+	sizeBytes int
+}
+
+// getSizeBytes returns 0 for a nil record.
+func (s *Stored) getSizeBytes() int {
+	if s == nil {
+		return 0
+	}
+	return s.sizeBytes
+}
+
+// estimateSizeBytes returns about the length of Payload and Versions as JSON.
+func (e *Envelope) estimateSizeBytes() int {
+	const entryOverheadBytes = 20
+	sizeBytes := len(e.Payload)
+	for deviceID := range e.Versions {
+		sizeBytes += len(deviceID) + entryOverheadBytes
+	}
+	return sizeBytes
 }
 
 func (e *Envelope) isTombstone() bool {

@@ -48,6 +48,25 @@ func isPlainUpdate(incoming, stored *Envelope) bool {
 	return !stored.includes(incoming) && incoming.includes(stored) && incoming.UpdatedAt > stored.UpdatedAt
 }
 
+// resolveAll defers the records after maxStoredBytes of results, which a push that repeats one
+// key could otherwise multiply without bound.
+func (c *changeSet) resolveAll(records []Incoming) ([]Result, error) {
+	results := make([]Result, len(records))
+	returnedBytes := 0
+	for index, record := range records {
+		if returnedBytes > maxStoredBytes && record.rejection == nil && c.current[record.envelope.Key] != nil {
+			record.rejection = retryLaterRejection
+		}
+		result, err := c.resolve(&record)
+		if err != nil {
+			return nil, err
+		}
+		results[index] = result
+		returnedBytes += result.Current.getSizeBytes() + result.Conflict.getSizeBytes()
+	}
+	return results, nil
+}
+
 func (c *changeSet) resolve(record *Incoming) (Result, error) {
 	incoming := &record.envelope
 	if record.rejection != nil {
@@ -119,7 +138,7 @@ func (c *changeSet) keepLoser(winner, loser *Envelope) (*Stored, error) {
 
 func (c *changeSet) write(envelope Envelope, photoHash string) *Stored {
 	c.latest.sequence++
-	written := &Stored{Envelope: envelope, ChangeTag: c.latest, StoredAt: c.now, payloadBytes: len(envelope.Payload)}
+	written := &Stored{Envelope: envelope, ChangeTag: c.latest, StoredAt: c.now, sizeBytes: envelope.estimateSizeBytes()}
 	c.current[envelope.Key] = written
 	c.writes = append(c.writes, write{record: written, photoHash: photoHash})
 	return written

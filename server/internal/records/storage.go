@@ -21,7 +21,7 @@ const replaceExisting = `
 	ON CONFLICT (user_id, type, id) DO UPDATE SET
 		token = excluded.token, stored_at = excluded.stored_at, sequence = excluded.sequence,
 		updated_at = excluded.updated_at, device_id = excluded.device_id, versions = excluded.versions,
-		purged = excluded.purged, payload = excluded.payload, payload_bytes = excluded.payload_bytes,
+		purged = excluded.purged, payload = excluded.payload, size_bytes = excluded.size_bytes,
 		photo_hash = excluded.photo_hash, conflict_id = excluded.conflict_id`
 
 // findRecords makes one primary key lookup per key. LIMIT stops the planner from turning the
@@ -38,7 +38,7 @@ func findRecords(tx *gorm.DB, userID uuid.UUID, keys []Key, payload payloadColum
 	rows, err := tx.Raw(`
 		SELECT stored.* FROM unnest(?::text[], ?::text[]) AS pushed (type, id), LATERAL (
 			SELECT type, id, sequence, token, stored_at, updated_at, device_id, purged,
-				conflict_id, payload_bytes, versions, `+string(payload)+`
+				conflict_id, size_bytes, versions, `+string(payload)+`
 			FROM records WHERE user_id = ? AND type = pushed.type AND id = pushed.id LIMIT 1) AS stored`,
 		database.BindArray(types), database.BindArray(ids), userID).Rows()
 	if err != nil {
@@ -51,7 +51,7 @@ func findRecords(tx *gorm.DB, userID uuid.UUID, keys []Key, payload payloadColum
 		var versions []byte
 		err := rows.Scan(&record.Type, &record.ID, &record.ChangeTag.sequence, &record.ChangeTag.token,
 			&record.StoredAt, &record.UpdatedAt, &record.DeviceID, &record.Purged,
-			&record.conflictID, &record.payloadBytes, &versions, (*[]byte)(&record.Payload))
+			&record.conflictID, &record.sizeBytes, &versions, (*[]byte)(&record.Payload))
 		if err != nil {
 			return nil, err
 		}
@@ -93,9 +93,9 @@ func saveChanges(tx *gorm.DB, userID uuid.UUID, changes *changeSet) error {
 	}
 	err := tx.Exec(`
 		INSERT INTO records (user_id, token, stored_at, type, id, sequence, updated_at, device_id,
-			versions, purged, payload, payload_bytes, photo_hash, conflict_id)
+			versions, purged, payload, size_bytes, photo_hash, conflict_id)
 		SELECT ?, ?, ?, type, id, sequence, updated_at, device_id,
-			versions::json, purged, payload::json, octet_length(payload), photo_hash, conflict_id
+			versions::json, purged, payload::json, octet_length(payload) + octet_length(versions), photo_hash, conflict_id
 		FROM unnest(?::text[], ?::text[], ?::bigint[], ?::bigint[], ?::text[], ?::text[], ?::boolean[], ?::text[], ?::text[], ?::text[])
 			AS written (type, id, sequence, updated_at, device_id, versions, purged, payload, photo_hash, conflict_id)`+conflictClause,
 		userID, changes.latest.token, changes.now,

@@ -3,7 +3,6 @@ package records
 import (
 	"database/sql"
 	"errors"
-	"fmt"
 	"strconv"
 	"strings"
 
@@ -33,10 +32,16 @@ func ParseTag(text string) (Tag, error) {
 
 // MarshalJSON encodes the zero Tag as null.
 func (t Tag) MarshalJSON() ([]byte, error) {
+	return t.appendJSON(nil), nil
+}
+
+func (t Tag) appendJSON(buffer []byte) []byte {
 	if t.sequence == 0 {
-		return []byte("null"), nil
+		return append(buffer, "null"...)
 	}
-	return fmt.Appendf(nil, `"%d-%s"`, t.sequence, t.token), nil
+	buffer = strconv.AppendInt(append(buffer, '"'), t.sequence, 10)
+	buffer = append(append(buffer, '-'), t.token...)
+	return append(buffer, '"')
 }
 
 // readLatestTag reads the account's counter. lockClause is appended to the query.
