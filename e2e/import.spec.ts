@@ -182,7 +182,7 @@ test('undecodable bytes offer the encoding menu, Western European first', async 
   await expect(firstItem).toContainText('Western European (Windows)');
   await firstItem.click();
 
-  await expect(page.getByText('Zoë O’Marrin')).toBeVisible();
+  await expect(page.getByText('Zoë O’Marrin', { exact: true })).toBeVisible();
   await expect(page.getByText('Some characters couldn’t be read')).toBeHidden();
 });
 
