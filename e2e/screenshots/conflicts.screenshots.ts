@@ -73,7 +73,7 @@ describeEachWidth(() => {
     await addContactConflicts(page, listId);
     await expect(page.getByText('2 edits to review')).toBeVisible();
     await captureScreen(page, 'conflicts-contact');
-    await page.getByText('0188').scrollIntoViewIfNeeded();
+    await page.getByText('Take back all').scrollIntoViewIfNeeded();
     await captureScreen(page, 'conflicts-scrolled');
     await addListConflicts(page, listId);
     await expect(page.getByText('5 edits to review')).toBeVisible();

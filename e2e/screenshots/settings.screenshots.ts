@@ -3,6 +3,7 @@ import {
   startMemoryServer,
   type MemoryServer,
 } from '../../dev/memoryServer/startMemoryServer';
+import { setServerClockOffset } from '../../dev/testing/sync/TestAccount';
 import {
   addContacts,
   captureScreen,
@@ -44,6 +45,10 @@ async function captureSignIn(page: Page) {
   const code = await server.getSignInCode(EMAIL);
   await codeInput.fill(code === '000000' ? '111111' : '000000');
   await captureWithText(page, 'That code isn’t right', 'signIn-wrongCode');
+  await setServerClockOffset(server, 11 * 60_000);
+  await codeInput.fill(code);
+  await captureWithText(page, 'That code has expired', 'signIn-expired');
+  await setServerClockOffset(server, 0);
   await page.context().setOffline(true);
   await codeInput.fill(code);
   await captureWithText(page, 'You’re offline', 'signIn-offline');
@@ -77,6 +82,11 @@ describeEachWidth(() => {
     await captureSignIn(page);
     await expectStatus(page, 'Up to date');
     await captureScreen(page, 'settings-upToDate');
+    server.switches.slow = 10_000;
+    await pressButton(page, 'Sync now');
+    await captureWithText(page, 'Checking for changes', 'settings-syncing');
+    server.switches.slow = 0;
+    await expectStatus(page, 'Up to date');
 
     await page.context().setOffline(true);
     await addContacts(page, listId, [{ givenName: 'Jonas' }]);

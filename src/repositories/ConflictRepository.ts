@@ -23,10 +23,11 @@ export async function getConflictIds(
   sql: SqlExecutor,
   contactId?: string,
 ): Promise<string[]> {
+  // The first test of `contactId` skips other contacts' conflicts before the joins.
   const rows = await sql.query<{ id: string }>(
     `SELECT loser.id FROM records loser ${OWNER_JOINS}
      WHERE loser.type = 'conflict' AND loser.live = 1
-       AND (?1 IS NULL OR (coalesce(loser.contact_id, ?1) = ?1 AND ${CONTACT_ID} = ?1))
+       AND (?1 IS NULL OR coalesce(loser.contact_id, ?1) = ?1) AND (?1 IS NULL OR ${CONTACT_ID} = ?1)
      ORDER BY contact.sort_name, contact.tie_key, coalesce(${CONTACT_ID}, ${LIST_ID}),
        loser.payload ->> 'updatedAt' DESC, loser.id`,
     [contactId ?? null],

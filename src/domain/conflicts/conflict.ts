@@ -34,6 +34,7 @@ export const KEY_LABELS = {
   },
   contact_method: {
     label: 'Label',
+    // Shown as the name of the method's kind.
     value: 'Value',
     street: 'Street',
     city: 'City',
@@ -44,7 +45,7 @@ export const KEY_LABELS = {
     order: 'Position',
   },
   contact_list: { deletedAt: 'Status', name: 'Name', sortLevels: 'Sort order' },
-  custom_field: { name: 'Name', type: 'Type', order: 'Position' },
+  custom_field: { name: 'Name', type: 'Type and choices', order: 'Position' },
   group: { name: 'Name' },
   saved_search: { name: 'Name', conditions: 'Conditions' },
 } satisfies Partial<Record<RecordType, Record<string, string>>>;

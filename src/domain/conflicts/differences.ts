@@ -4,6 +4,8 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import union from 'lodash/union';
 import { CustomField, CustomValues, readCustomValue } from '../customField';
+import type { MethodPayload } from '../method';
+import { METHOD_KIND_NAMES } from '../methodLabels';
 import type { Payload } from '../record';
 import { ComparableConflict, KEY_LABELS } from './conflict';
 
@@ -69,6 +71,14 @@ export function listConflictFields(
     key,
     label,
   }));
+  if (recordType === 'contact_method') {
+    const { kind } = (current.payload ?? overwritten.payload) as MethodPayload;
+    return fields.map(field =>
+      field.key === 'value'
+        ? { ...field, label: METHOD_KIND_NAMES[kind] }
+        : field,
+    );
+  }
   if (recordType !== 'contact') {
     return fields;
   }

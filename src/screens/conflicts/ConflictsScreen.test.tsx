@@ -113,3 +113,15 @@ test('Dismiss all covers the edits that are not rendered', async () => {
   await pressButton('Dismiss all');
   expect(await screen.findByText('Nothing to review')).toBeTruthy();
 });
+
+test('a deleted contact’s overwritten version lists its values', async () => {
+  await addConflict(list.services, 'contact', contactId, { title: 'Chef' });
+  await list.services.records.write([
+    { type: 'contact', id: contactId, payload: null },
+  ]);
+  await renderConflicts();
+  expect(
+    await screen.findByText(/First name: Priya\s+Title: Chef/),
+  ).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Bring back' })).toBeTruthy();
+});

@@ -1,10 +1,14 @@
+import sumBy from 'lodash/sumBy';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { ContactAvatar } from '../../components/contacts/ContactAvatar';
 import { Button, Text } from '../../components/ui';
 import type { ComparableConflict } from '../../domain/conflicts/conflict';
 import type { Difference } from '../../domain/conflicts/differences';
-import { compareTexts } from '../../domain/conflicts/textDifferences';
+import {
+  compareTexts,
+  TextSegment,
+} from '../../domain/conflicts/textDifferences';
 import type { ContactPayload } from '../../domain/contact';
 import { createThemedStyles } from '../../theme';
 import { FormatContext, formatConflictValues } from './formatConflictValues';
@@ -13,6 +17,10 @@ import { VersionColumns } from './VersionColumns';
 
 const COLLAPSED_LINE_COUNT = 10;
 const LONG_TEXT_LENGTH = 400;
+
+function isLongText(segments: TextSegment[]): boolean {
+  return sumBy(segments, ({ text }) => text.length) > LONG_TEXT_LENGTH;
+}
 
 interface DifferenceRowProps {
   conflict: ComparableConflict;
@@ -41,12 +49,7 @@ export function DifferenceRow({
     () => compareTexts(currentText, overwrittenText),
     [currentText, overwrittenText],
   );
-  const isLong =
-    Math.max(currentText.length, overwrittenText.length) > LONG_TEXT_LENGTH &&
-    [current, overwritten].some(
-      segments =>
-        segments.map(({ text }) => text).join('').length > LONG_TEXT_LENGTH,
-    );
+  const isLong = isLongText(current) || isLongText(overwritten);
 
   function renderValue(version: 'current' | 'overwritten') {
     const contact = conflict[version].payload as ContactPayload | null;

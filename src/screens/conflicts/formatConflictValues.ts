@@ -94,6 +94,10 @@ function summarizeRecord(
   if (conflict.recordType === 'contact_method') {
     return formatMethodValue(payload as MethodPayload);
   }
+  // The current version can be opened, so only an overwritten one needs its values listed.
+  if (payload === conflict.current.payload) {
+    return 'Kept';
+  }
   return joinParts(
     listConflictFields(conflict, context.customFields)
       .filter(field => !UNSUMMARIZED_KEYS.includes(field.key))

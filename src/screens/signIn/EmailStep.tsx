@@ -64,8 +64,8 @@ export function EmailStep({
       }
     >
       <StepIntro icon="cloud-sync-outline" title="Sync your devices">
-        You’ll get a code by e-mail. There’s no password, and your first sign-in
-        creates your account.
+        No password, just a code by e-mail. Your first sign-in creates your
+        account.
       </StepIntro>
       <ErrorBanner error={error} />
       {isUploadDeclined && !error && (
