@@ -70,6 +70,34 @@ describeEachWidth(widthClass => {
     await captureScreen(page, 'labels-no-addresses');
   });
 
+  test('labels while a long view is checked', async ({ page }) => {
+    const listId = await loadSampleList(page, 1500);
+    await page.evaluate(() => {
+      const { database } = window.kithbookDev.services;
+      const read = database.read.bind(database);
+      database.read = callback =>
+        document.querySelector('[aria-label="Checking addresses"]')
+          ? new Promise(() => {})
+          : read(callback);
+    });
+    await navigateTo(page, 'Labels', { listId });
+    await expect(page.getByLabel('Checking addresses')).toBeVisible();
+    await captureScreen(page, 'labels-checking');
+  });
+
+  test('labels while the PDF is written', async ({ page }) => {
+    await navigateTo(page, 'Labels', {
+      listId: await loadSampleList(page, 20),
+    });
+    await page.evaluate(() => {
+      window.kithbookDev.services.adapters.files.appendFile = () =>
+        new Promise(() => {});
+    });
+    await pressButton(page, 'Generate PDF');
+    await expect(page.getByText('Making the PDF')).toBeVisible();
+    await captureScreen(page, 'labels-generating');
+  });
+
   test('labels while the font loads, and when it fails', async ({ page }) => {
     const listId = await loadSampleList(page, 20);
     await page.evaluate(() => {

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import clamp from 'lodash/clamp';
 import { Screen, type HeaderProps } from '../../components/ui';
+import { PAGE_HEIGHT, PAGE_WIDTH } from '../../formats/labels/sheetLayouts';
 import { createThemedStyles, useTheme } from '../../theme';
 
 const OPTIONS_WIDTH = 372;
@@ -10,6 +11,8 @@ const OPTIONS_WIDTH = 372;
 const PREVIEW_HEIGHT_FRACTION = 0.46;
 const MIN_PREVIEW_HEIGHT = 330;
 const MAX_PREVIEW_HEIGHT = 480;
+/** The caption and the pager, less the height that the pane's side padding takes from the paper. */
+const PREVIEW_CONTROLS_HEIGHT = 44;
 
 interface LabelsFrameProps {
   header: HeaderProps;
@@ -33,6 +36,7 @@ export function LabelsFrame({
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const [paneWidth, setPaneWidth] = useState<number>();
   if (!isWide) {
     const previewHeight = clamp(
       height * PREVIEW_HEIGHT_FRACTION,
@@ -47,6 +51,10 @@ export function LabelsFrame({
       </Screen>
     );
   }
+  // In a tall window the pane ends below the paper.
+  const maxHeight =
+    paneWidth &&
+    (paneWidth * PAGE_HEIGHT) / PAGE_WIDTH + PREVIEW_CONTROLS_HEIGHT;
   return (
     <Screen
       {...header}
@@ -65,7 +73,12 @@ export function LabelsFrame({
         {options}
         {mainAction}
       </ScrollView>
-      <View style={styles.preview}>{renderPreview()}</View>
+      <View
+        style={[styles.preview, { maxHeight }]}
+        onLayout={event => setPaneWidth(event.nativeEvent.layout.width)}
+      >
+        {renderPreview()}
+      </View>
     </Screen>
   );
 }
