@@ -22,6 +22,7 @@ export { Overlay, type OverlayProps } from './Overlay';
 export { ProgressBar, type ProgressBarProps } from './ProgressBar';
 export { ProgressDialog, ProgressPanel } from './ProgressPanel';
 export type { PromptOptions } from './PromptDialog';
+export { RadioCard, type RadioCardProps } from './RadioCard';
 export { RadioMark, type RadioMarkProps } from './RadioMark';
 export { ReorderableList, type ReorderableListProps } from './ReorderableList';
 export { Row, type RowProps } from './Row';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ContactAvatar } from '../../components/contacts/ContactAvatar';
-import { RadioMark, Section, Text, Touchable } from '../../components/ui';
+import { RadioCard, RadioMark, Section, Text } from '../../components/ui';
 import { useLocale } from '../../context/ServicesContext';
 import type { Contact } from '../../domain/contact';
 import type { MergeField } from '../../domain/duplicates/mergeFields';
@@ -32,14 +32,12 @@ export function ConflictPicker({
             ? `Photo ${index + 1}`
             : field.formatValue(contact, locale);
           return (
-            <Touchable
+            <RadioCard
               key={contact.id}
-              role="radio"
               aria-label={text}
-              aria-checked={isPicked}
-              feedback="opacity"
+              isChecked={isPicked}
               onPress={() => onPick(contact.id)}
-              style={[styles.option, isPicked && styles.pickedOption]}
+              style={styles.option}
             >
               <RadioMark isChecked={isPicked} />
               {isPhoto ? (
@@ -47,7 +45,7 @@ export function ConflictPicker({
               ) : (
                 <Text style={styles.text}>{text}</Text>
               )}
-            </Touchable>
+            </RadioCard>
           );
         })}
       </View>
@@ -55,23 +53,13 @@ export function ConflictPicker({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   options: { flexDirection: 'row', gap: spacing.sm },
   option: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
-    minHeight: sizes.row,
     padding: spacing.md,
-    borderRadius: radii.lg,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-  },
-  pickedOption: {
-    borderColor: colors.accent,
-    backgroundColor: colors.accentTint,
   },
   text: { flex: 1 },
 }));

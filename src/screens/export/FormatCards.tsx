@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
-import { RadioMark, Text, Touchable } from '../../components/ui';
+import { RadioCard, RadioMark, Text } from '../../components/ui';
 import { createThemedStyles } from '../../theme';
 import type { ExportFormat } from '../../usecases/export/exportFiles';
 import { EXPORT_FORMATS } from './exportFormats';
@@ -20,13 +20,11 @@ export function FormatCards({ value, onChange }: FormatCardsProps) {
         const { title, description, icon } = EXPORT_FORMATS[format];
         const isSelected = format === value;
         return (
-          <Touchable
+          <RadioCard
             key={format}
-            role="radio"
-            aria-checked={isSelected}
-            feedback="opacity"
+            isChecked={isSelected}
             onPress={() => onChange(format)}
-            style={[styles.card, isSelected && styles.selectedCard]}
+            style={styles.card}
           >
             <IconTile icon={icon} />
             <View style={styles.texts}>
@@ -45,28 +43,19 @@ export function FormatCards({ value, onChange }: FormatCardsProps) {
               </Text>
             </View>
             <RadioMark isChecked={isSelected} />
-          </Touchable>
+          </RadioCard>
         );
       })}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   cards: { gap: spacing.sm },
   card: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
-    borderRadius: radii.lg,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-  },
-  selectedCard: {
-    borderColor: colors.accent,
-    backgroundColor: colors.accentTint,
   },
   texts: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { getFieldTypeIcon } from '../../components/fields/getFieldIcon';
-import { Icon, Text, Touchable } from '../../components/ui';
+import { Icon, RadioCard, Text } from '../../components/ui';
 import {
   FIELD_TYPE_LABELS,
   FIELD_TYPES,
@@ -20,13 +20,11 @@ export function FieldTypeGrid({ value, onChange }: FieldTypeGridProps) {
       {FIELD_TYPES.map(type => {
         const isSelected = type === value;
         return (
-          <Touchable
+          <RadioCard
             key={type}
-            role="radio"
-            aria-checked={isSelected}
-            feedback="opacity"
+            isChecked={isSelected}
             onPress={() => onChange(type)}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={styles.option}
           >
             <Icon
               name={getFieldTypeIcon(type)}
@@ -39,31 +37,21 @@ export function FieldTypeGrid({ value, onChange }: FieldTypeGridProps) {
             >
               {FIELD_TYPE_LABELS[type]}
             </Text>
-          </Touchable>
+          </RadioCard>
         );
       })}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flexBasis: '45%',
     flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
-    minHeight: sizes.row,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.lg,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-  },
-  selectedOption: {
-    borderColor: colors.accent,
-    backgroundColor: colors.accentTint,
   },
   label: { flexShrink: 1 },
 }));

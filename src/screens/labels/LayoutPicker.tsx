@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Section, Text, Touchable } from '../../components/ui';
+import { RadioCard, Section, Text } from '../../components/ui';
 import {
   LABELS_PER_SHEET,
   LabelsPerSheet,
@@ -22,14 +22,12 @@ export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
           const isSelected = count === value;
           const { sizeName } = SHEET_LAYOUTS[count];
           return (
-            <Touchable
+            <RadioCard
               key={count}
-              role="radio"
-              aria-checked={isSelected}
+              isChecked={isSelected}
               aria-label={`${count} per sheet, ${sizeName}`}
-              feedback="opacity"
               onPress={() => onChange(count)}
-              style={[styles.option, isSelected && styles.selectedOption]}
+              style={styles.option}
             >
               <Text
                 variant="heading"
@@ -45,7 +43,7 @@ export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
               >
                 {sizeName}
               </Text>
-            </Touchable>
+            </RadioCard>
           );
         })}
       </View>
@@ -53,20 +51,11 @@ export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   option: {
     flex: 1,
-    alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.sm,
-    borderRadius: radii.lg,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-  },
-  selectedOption: {
-    borderColor: colors.accent,
-    backgroundColor: colors.accentTint,
   },
 }));
