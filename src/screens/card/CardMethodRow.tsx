@@ -1,28 +1,26 @@
 import { View } from 'react-native';
 import { Icon, Text } from '../../components/ui';
+import { useLocale } from '../../context/ServicesContext';
 import type { MethodContent } from '../../domain/method';
 import { getMethodLabel } from '../../domain/methodLabels';
-import { joinParts } from '../../domain/text';
 import { createThemedStyles } from '../../theme';
 import { CopyableRow } from './CopyableRow';
+import { formatCardAddress } from './formatCardAddress';
 import { DEFAULT_HANDLERS, useOpenMethod } from './useOpenMethod';
 
 interface CardMethodRowProps {
   method: MethodContent;
 }
 
-function formatAddress(address: MethodContent): string {
-  const { street, city, region, postcode, country } = address;
-  const locality = joinParts([joinParts([city, region], ', '), postcode], ' ');
-  return joinParts([street, locality, country], '\n');
-}
-
 export function CardMethodRow({ method }: CardMethodRowProps) {
   const styles = useStyles();
+  const { countryCode } = useLocale();
   const openMethod = useOpenMethod();
   const isAddress = method.kind === 'address';
   const label = getMethodLabel(method);
-  const text = isAddress ? formatAddress(method) : method.value;
+  const text = isAddress
+    ? formatCardAddress(method, countryCode)
+    : method.value;
   const handler = DEFAULT_HANDLERS[method.kind];
   return (
     <CopyableRow
