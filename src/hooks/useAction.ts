@@ -1,11 +1,13 @@
 import { useCallback } from 'react';
 import { useToast } from '../components/ui';
 import { useServices } from '../context/ServicesContext';
+import type { UndoOptions } from '../database/undoChanges';
 import type { RecordChange } from '../domain/record';
 
 export type RunAction = (
   write: () => Promise<RecordChange[] | null>,
   message?: string | ((changes: RecordChange[]) => string),
+  undoOptions?: UndoOptions,
 ) => Promise<boolean>;
 
 /**
@@ -17,7 +19,7 @@ export function useAction(): RunAction {
   const { records } = useServices();
   const { showToast, showError } = useToast();
   return useCallback(
-    async (write, message) => {
+    async (write, message, undoOptions) => {
       try {
         const changes = await write();
         if (changes === null) {
@@ -27,7 +29,9 @@ export function useAction(): RunAction {
           const undoAction = {
             label: 'Undo',
             onPress: () =>
-              records.undo(changes).catch(error => showError(error)),
+              records
+                .undo(changes, undoOptions)
+                .catch(error => showError(error)),
           };
           showToast(
             typeof message === 'string' ? message : message(changes),

@@ -52,6 +52,7 @@ export function ExactMatchBanner({
       runAction(
         () => task.run(control => mergeExactMatches(services, listId, control)),
         `Merged ${countText}`,
+        { isAtomic: true },
       );
     }
   }

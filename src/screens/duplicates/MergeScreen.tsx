@@ -30,6 +30,7 @@ export function MergeScreen({ navigation, route }: ScreenProps<'Merge'>) {
       await runAction(
         () => mergeContacts(services, contactIds, choices),
         'Merged 2 contacts',
+        { isAtomic: true },
       )
     ) {
       navigation.goBack();
