@@ -7,7 +7,7 @@ import {
   Duplicates,
   getPairKey,
 } from '../domain/duplicates/DuplicateFinder';
-import { createMatchKeys } from '../domain/duplicates/matchKeys';
+import { normalizeName, normalizePhone } from '../domain/duplicates/matchKeys';
 
 /** Bounds the time between two statements, during which the JavaScript thread is busy. */
 const PAGE_SIZE = 4000;
@@ -34,6 +34,19 @@ export async function getDismissals(
   );
 }
 
+function addKeyRow(
+  { indexes }: DuplicateFinder,
+  [, contactId, name, phoneDigits, emails]: KeyRow,
+): void {
+  indexes.name.addValue(normalizeName(name ?? ''), contactId);
+  for (const digits of phoneDigits?.split(VALUE_SEPARATOR) ?? []) {
+    indexes.phone.addValue(normalizePhone(digits), contactId);
+  }
+  for (const email of emails?.split(VALUE_SEPARATOR) ?? []) {
+    indexes.email.addValue(email, contactId);
+  }
+}
+
 /** Returns the candidates among the list's contacts that are not deleted, without the dismissed ones. */
 export async function findDuplicates(
   sql: SqlExecutor,
@@ -49,16 +62,9 @@ export async function findDuplicates(
       `(SELECT * FROM contact_keys WHERE list_id = ? AND deleted_at IS NULL AND row_id > ? ORDER BY row_id LIMIT ${PAGE_SIZE})`,
       [listId, lastRowId],
     );
-    for (const [rowId, contactId, name, phoneDigits, emails] of rows) {
-      lastRowId = Math.max(lastRowId, rowId);
-      finder.addContact(
-        contactId,
-        createMatchKeys({
-          name: name ?? '',
-          phoneDigits: phoneDigits?.split(VALUE_SEPARATOR) ?? [],
-          emails: emails?.split(VALUE_SEPARATOR) ?? [],
-        }),
-      );
+    for (const row of rows) {
+      lastRowId = Math.max(lastRowId, row[0]);
+      addKeyRow(finder, row);
     }
   } while (rows.length === PAGE_SIZE);
   return finder.findDuplicates(await getDismissals(sql, listId));

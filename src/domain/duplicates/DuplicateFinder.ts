@@ -1,4 +1,4 @@
-import { MatchKind, parseMatchKey } from './matchKeys';
+import { formatMatchKey, MATCH_KINDS, MatchKind } from './matchKeys';
 
 /** A value that more contacts share, such as a switchboard number, is one entry instead of all its pairs. */
 export const MAX_CONTACTS_PER_KEY = 20;
@@ -23,9 +23,9 @@ export interface Duplicates {
 /** The pair keys and the match keys that the user has dismissed. */
 export type Dismissals = ReadonlySet<string>;
 
-interface KeyedContact {
-  id: string;
-  keys: string[];
+/** The contacts, two or more, that have one value. */
+interface MatchGroup extends SharedValue {
+  kind: MatchKind;
 }
 
 export function getPairKey(firstId: string, secondId: string): string {
@@ -34,63 +34,124 @@ export function getPairKey(firstId: string, secondId: string): string {
     : `${secondId}:${firstId}`;
 }
 
-function createPair(first: KeyedContact, second: KeyedContact): DuplicatePair {
-  const kinds = first.keys
-    .filter(key => second.keys.includes(key))
-    .map(key => parseMatchKey(key).kind);
-  return {
-    contactIds:
-      first.id < second.id ? [first.id, second.id] : [second.id, first.id],
-    reasons: [...new Set(kinds)],
-  };
-}
+/** Groups contacts by the values of one kind. Most values occur once, and those allocate nothing. */
+class ValueIndex {
+  private readonly firstIdsByValue = new Map<string, string>();
+  readonly repeatedIdsByValue = new Map<string, string[]>();
 
-/** Finds candidate pairs by grouping contacts by key, so its time is linear in the number of contacts. */
-export class DuplicateFinder {
-  private readonly contactsByKey = new Map<string, KeyedContact[]>();
-  private readonly repeatedKeys: string[] = [];
-
-  addContact(id: string, keys: string[]): void {
-    const contact = { id, keys };
-    for (const key of keys) {
-      const contacts = this.contactsByKey.get(key);
-      if (!contacts) {
-        this.contactsByKey.set(key, [contact]);
-      } else if (contacts.push(contact) === 2) {
-        this.repeatedKeys.push(key);
+  /** An empty `value` is ignored. All values of one contact must be added consecutively. */
+  addValue(value: string, contactId: string): void {
+    if (value === '') {
+      return;
+    }
+    const firstId = this.firstIdsByValue.get(value);
+    if (firstId === undefined) {
+      this.firstIdsByValue.set(value, contactId);
+    } else if (firstId !== contactId) {
+      const contactIds = this.repeatedIdsByValue.get(value);
+      if (!contactIds) {
+        this.repeatedIdsByValue.set(value, [firstId, contactId]);
+      } else if (contactIds[contactIds.length - 1] !== contactId) {
+        contactIds.push(contactId);
       }
     }
   }
+}
 
-  findDuplicates(dismissals: Dismissals): Duplicates {
-    const pairsByKey = new Map<string, DuplicatePair>();
-    const sharedValues: SharedValue[] = [];
-    for (const matchKey of this.repeatedKeys.sort()) {
-      const contacts = this.contactsByKey.get(matchKey) ?? [];
-      if (contacts.length > MAX_CONTACTS_PER_KEY) {
-        if (!dismissals.has(matchKey)) {
-          sharedValues.push({
-            matchKey,
-            contactIds: contacts.map(contact => contact.id),
+function indexGroupsByContact(groups: MatchGroup[]): Map<string, MatchGroup[]> {
+  const groupsByContactId = new Map<string, MatchGroup[]>();
+  for (const group of groups) {
+    for (const contactId of group.contactIds) {
+      const contactGroups = groupsByContactId.get(contactId);
+      if (contactGroups) {
+        contactGroups.push(group);
+      } else {
+        groupsByContactId.set(contactId, [group]);
+      }
+    }
+  }
+  return groupsByContactId;
+}
+
+function listCommonKinds(
+  firstGroups: MatchGroup[] = [],
+  secondGroups: MatchGroup[] = [],
+): MatchKind[] {
+  const kinds: MatchKind[] = [];
+  for (const group of firstGroups) {
+    if (secondGroups.includes(group) && !kinds.includes(group.kind)) {
+      kinds.push(group.kind);
+    }
+  }
+  return kinds;
+}
+
+function isSharedValue(group: MatchGroup): boolean {
+  return group.contactIds.length > MAX_CONTACTS_PER_KEY;
+}
+
+function listPairs(
+  groups: MatchGroup[],
+  dismissals: Dismissals,
+): DuplicatePair[] {
+  const groupsByContactId = indexGroupsByContact(groups);
+  const skippedPairKeys = new Set(dismissals);
+  const pairs: DuplicatePair[] = [];
+  for (const { contactIds } of groups.filter(group => !isSharedValue(group))) {
+    for (
+      let secondIndex = 1;
+      secondIndex < contactIds.length;
+      secondIndex += 1
+    ) {
+      for (let firstIndex = 0; firstIndex < secondIndex; firstIndex += 1) {
+        const firstId = contactIds[firstIndex];
+        const secondId = contactIds[secondIndex];
+        const pairKey = getPairKey(firstId, secondId);
+        if (!skippedPairKeys.has(pairKey)) {
+          skippedPairKeys.add(pairKey);
+          pairs.push({
+            contactIds:
+              firstId < secondId ? [firstId, secondId] : [secondId, firstId],
+            reasons: listCommonKinds(
+              groupsByContactId.get(firstId),
+              groupsByContactId.get(secondId),
+            ),
           });
         }
-        continue;
       }
-      contacts.forEach((first, index) => {
-        for (const second of contacts.slice(index + 1)) {
-          const pairKey = getPairKey(first.id, second.id);
-          if (!pairsByKey.has(pairKey) && !dismissals.has(pairKey)) {
-            pairsByKey.set(pairKey, createPair(first, second));
-          }
-        }
-      });
     }
-    const pairs = [...pairsByKey.values()];
+  }
+  return [3, 2, 1].flatMap(reasonCount =>
+    pairs.filter(pair => pair.reasons.length === reasonCount),
+  );
+}
+
+/** Finds candidate pairs by grouping contacts by value, so its time is linear in the number of contacts. */
+export class DuplicateFinder {
+  readonly indexes: Record<MatchKind, ValueIndex> = {
+    name: new ValueIndex(),
+    phone: new ValueIndex(),
+    email: new ValueIndex(),
+  };
+
+  findDuplicates(dismissals: Dismissals): Duplicates {
+    const groups = MATCH_KINDS.flatMap(kind => this.listGroups(kind));
     return {
-      pairs: [3, 2, 1].flatMap(reasonCount =>
-        pairs.filter(pair => pair.reasons.length === reasonCount),
-      ),
-      sharedValues,
+      pairs: listPairs(groups, dismissals),
+      sharedValues: groups
+        .filter(
+          group => isSharedValue(group) && !dismissals.has(group.matchKey),
+        )
+        .map(({ matchKey, contactIds }) => ({ matchKey, contactIds })),
     };
+  }
+
+  private listGroups(kind: MatchKind): MatchGroup[] {
+    const { repeatedIdsByValue } = this.indexes[kind];
+    return [...repeatedIdsByValue.keys()].sort().map(value => ({
+      kind,
+      matchKey: formatMatchKey(kind, value),
+      contactIds: repeatedIdsByValue.get(value) ?? [],
+    }));
   }
 }

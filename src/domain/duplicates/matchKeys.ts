@@ -1,12 +1,6 @@
 // Two contacts are a candidate pair when they have a match key in common.
-export type MatchKind = 'name' | 'phone' | 'email';
-
-/** A contact's folded name, phone digits and folded e-mail addresses. */
-export interface MatchValues {
-  name: string;
-  phoneDigits: string[];
-  emails: string[];
-}
+export const MATCH_KINDS = ['name', 'phone', 'email'] as const;
+export type MatchKind = (typeof MATCH_KINDS)[number];
 
 /** Shorter digit strings are extensions or short codes, not phone numbers. */
 export const MIN_PHONE_DIGITS = 7;
@@ -17,28 +11,15 @@ export function normalizeName(foldedName: string): string {
   return foldedName.replace(/[\s.,'-]+/g, ' ').trim();
 }
 
-export function createPhoneKey(digits: string): string | null {
+/** Returns the compared digits of a phone number; empty when `digits` is too short for one. */
+export function normalizePhone(digits: string): string {
   return digits.length < MIN_PHONE_DIGITS
-    ? null
-    : `phone:${digits.slice(-COMPARED_PHONE_DIGITS)}`;
+    ? ''
+    : digits.slice(-COMPARED_PHONE_DIGITS);
 }
 
-/** Returns the distinct keys of one contact, each in the form `<kind>:<value>`. */
-export function createMatchKeys({
-  name,
-  phoneDigits,
-  emails,
-}: MatchValues): string[] {
-  const normalizedName = normalizeName(name);
-  const keys = normalizedName === '' ? [] : [`name:${normalizedName}`];
-  const addKey = (key: string | null) => {
-    if (key !== null && !keys.includes(key)) {
-      keys.push(key);
-    }
-  };
-  phoneDigits.forEach(digits => addKey(createPhoneKey(digits)));
-  emails.forEach(email => addKey(email === '' ? null : `email:${email}`));
-  return keys;
+export function formatMatchKey(kind: MatchKind, value: string): string {
+  return `${kind}:${value}`;
 }
 
 export function parseMatchKey(matchKey: string): {

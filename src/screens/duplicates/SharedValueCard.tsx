@@ -3,7 +3,7 @@ import { useLocale } from '../../context/ServicesContext';
 import { Contact, formatDisplayName } from '../../domain/contact';
 import type { SharedValue } from '../../domain/duplicates/DuplicateFinder';
 import {
-  createPhoneKey,
+  normalizePhone,
   parseMatchKey,
 } from '../../domain/duplicates/matchKeys';
 import { formatCount } from '../../domain/locale';
@@ -29,7 +29,7 @@ function formatSharedValue(
   }
   return (
     contact?.methods.find(
-      method => createPhoneKey(extractDigits(method.value)) === matchKey,
+      method => normalizePhone(extractDigits(method.value)) === value,
     )?.value ?? value
   );
 }
