@@ -37,6 +37,14 @@ test('says so when the contact is deleted remotely', async () => {
   expect(await screen.findByText('This contact was deleted')).toBeOnTheScreen();
 });
 
+test('promises no restore for a purged contact', async () => {
+  const id = await openCard();
+  await writeRecord({ type: 'contact', id, payload: null });
+  expect(
+    await screen.findByText('It can no longer be restored.'),
+  ).toBeOnTheScreen();
+});
+
 test('shows a banner for an overwritten edit', async () => {
   const recordId = await openCard();
   await writeRecord({

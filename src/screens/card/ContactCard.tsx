@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { QueryContent } from '../../components/QueryContent';
 import { BottomBar, EmptyState, Header, IconButton } from '../../components/ui';
+import { LIMITS } from '../../domain/limits';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useListSchema } from '../../hooks/useListSchema';
 import { getCardData } from '../../repositories/CardRepository';
@@ -84,7 +85,11 @@ export function ContactCard({
                   <EmptyState
                     icon="account-off-outline"
                     title="This contact was deleted"
-                    message="It can be restored for 30 days."
+                    message={
+                      storedContact
+                        ? `It can be restored for ${LIMITS.retentionDays} days.`
+                        : 'It can no longer be restored.'
+                    }
                     action={{
                       label: 'Open Recently deleted',
                       onPress: () =>
