@@ -1,11 +1,12 @@
 import type { Contact } from '../contact';
+import { findCountryCode } from '../countries';
 import {
   ContactMethod,
   formatMethodValue,
   METHOD_KINDS,
   MethodContent,
 } from '../method';
-import { extractDigits, foldText } from '../text';
+import { extractDigits, foldText, isBlank } from '../text';
 import { MIN_PHONE_DIGITS } from './matchKeys';
 
 /** Equal methods of either contact, which a merge keeps once. */
@@ -37,10 +38,33 @@ function normalizeValue(method: MethodContent): string {
   }
 }
 
+/** A blank country equals any other, and a name equals its code or translation. */
+function isSameCountry(firstCountry: string, secondCountry: string): boolean {
+  if (isBlank(firstCountry) || isBlank(secondCountry)) {
+    return true;
+  }
+  const countryCode = findCountryCode(firstCountry);
+  return countryCode !== null && countryCode === findCountryCode(secondCountry);
+}
+
+function isSameAddress(first: MethodContent, second: MethodContent): boolean {
+  const [firstLocalText, secondLocalText] = [first, second].map(address =>
+    normalizeValue({ ...address, country: '' }),
+  );
+  return (
+    normalizeValue(first) === normalizeValue(second) ||
+    (firstLocalText === secondLocalText &&
+      isSameCountry(first.country, second.country))
+  );
+}
+
 /** A phone number equals itself with a country or area code in front. */
 function isSameMethod(first: MethodContent, second: MethodContent): boolean {
   if (first.kind !== second.kind) {
     return false;
+  }
+  if (first.kind === 'address') {
+    return isSameAddress(first, second);
   }
   const [shorterValue, longerValue] = [first, second]
     .map(normalizeValue)

@@ -1,9 +1,11 @@
 // The contact with the smaller id survives, so opposite merges on two devices cannot delete both.
 // The other goes to Recently deleted with every value that was not kept.
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import union from 'lodash/union';
 import { v5 as uuidv5 } from 'uuid';
 import type { Contact, ContactPayload } from '../contact';
+import { METHOD_TEXT_KEYS } from '../contactEdit';
 import { CustomField, readCustomValue } from '../customField';
 import type { ContactMethod } from '../method';
 import type { RecordWrite } from '../record';
@@ -33,14 +35,24 @@ export const DEFAULT_MERGE_CHOICES: MergeChoices = {
 
 const NOTES_SEPARATOR = '\n\n———\n\n';
 
-/** Joins two notes with a separator. A note that the other already holds is not repeated. */
+function includesLines(text: string, lines: string): boolean {
+  return `\n${text}\n`.includes(`\n${lines}\n`);
+}
+
+/** Joins two notes with a separator. A note whose lines the other already holds is not repeated. */
 export function joinNotes(firstNotes: string, secondNotes: string): string {
-  const sections = [firstNotes, secondNotes].flatMap(notes =>
-    notes.split(NOTES_SEPARATOR),
-  );
-  return union(sections.filter(section => section.trim() !== '')).join(
-    NOTES_SEPARATOR,
-  );
+  const sections = union(
+    firstNotes.split(NOTES_SEPARATOR),
+    secondNotes.split(NOTES_SEPARATOR),
+  ).filter(section => section.trim() !== '');
+  return sections
+    .filter(
+      section =>
+        !sections.some(
+          other => other !== section && includesLines(other, section),
+        ),
+    )
+    .join(NOTES_SEPARATOR);
 }
 
 function getPayload(contact: Contact): ContactPayload {
@@ -131,7 +143,7 @@ function createMethodWrites(
         {
           type: 'contact_method',
           id: survivorMethods[0].id,
-          patch: { value: method.value, label },
+          patch: { ...pick(method, METHOD_TEXT_KEYS), label },
         },
       ];
     },

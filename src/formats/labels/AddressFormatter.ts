@@ -1,8 +1,8 @@
 import { formatAddress } from 'localized-address-format';
 import memoize from 'lodash/memoize';
+import { findCountryCode, formatCountryName } from '../../domain/countries';
 import type { MethodContent } from '../../domain/method';
 import { foldText } from '../../domain/text';
-import { findCountryCode, formatCountryName } from './countries';
 import type { LabelFormat } from './labelSettings';
 import { cleanText, LabelLine, splitLines } from './labelText';
 

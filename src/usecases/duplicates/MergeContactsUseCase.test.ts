@@ -116,6 +116,22 @@ it('does not repeat equal notes', async () => {
   ).toBe('Call');
 });
 
+it('does not repeat a note whose lines the other holds', async () => {
+  const contact = await mergePair(
+    { notesRich: 'Call' },
+    { notesRich: 'Call\n\nNickname: Bo' },
+  );
+  expect(contact.notesRich).toBe('Call\n\nNickname: Bo');
+});
+
+it('keeps a note that is only part of a line of the other', async () => {
+  const contact = await mergePair(
+    { notesRich: 'call' },
+    { notesRich: 'Never call' },
+  );
+  expect(contact.notesRich).toBe('call\n\n———\n\nNever call');
+});
+
 it('refuses notes that together exceed the limit', async () => {
   await expect(
     mergePair(
@@ -166,6 +182,27 @@ describe('methods', () => {
         createMethods(kind, secondValue),
       );
       expect(contact.methods.map(formatMethodValue)).toEqual(expected);
+    },
+  );
+
+  it.each([
+    ['US', 'United States', ['United States']],
+    ['', 'US', ['US']],
+    ['US', 'Canada', ['US', 'Canada']],
+    ['Narnia', 'Oz', ['Narnia', 'Oz']],
+  ])(
+    'keeps the distinct addresses of one street in "%s" and "%s"',
+    async (firstCountry, secondCountry, expected) => {
+      const createAddress = (country: string) => ({
+        methods: [
+          createMethodContent('address', { street: '1 Mill St', country }),
+        ],
+      });
+      const contact = await mergePair(
+        createAddress(firstCountry),
+        createAddress(secondCountry),
+      );
+      expect(contact.methods.map(method => method.country)).toEqual(expected);
     },
   );
 

@@ -22,7 +22,7 @@ import vi from 'i18n-iso-countries/langs/vi.json';
 import zh from 'i18n-iso-countries/langs/zh.json';
 import memoize from 'lodash/memoize';
 import minBy from 'lodash/minBy';
-import { foldText } from '../../domain/text';
+import { foldText } from './text';
 
 type NamesByCode = Record<string, string | string[]>;
 
