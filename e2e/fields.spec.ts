@@ -7,18 +7,34 @@ async function openTierEditor(page: Page): Promise<void> {
   await page.evaluate(
     id =>
       window.kithbookDev.services.records.write([
-        { type: 'custom_field', id: 'tier', payload: { listId: id, name: 'Tier', type: 'text', choices: [], order: 0 } },
+        {
+          type: 'custom_field',
+          id: 'tier',
+          payload: {
+            listId: id,
+            name: 'Tier',
+            type: 'text',
+            choices: [],
+            order: 0,
+          },
+        },
       ]),
     listId,
   );
-  await addContacts(page, listId, ['1', '1', 'Gold'].map(tier => ({ givenName: 'Priya', custom: { tier } })));
+  await addContacts(
+    page,
+    listId,
+    ['1', '1', 'Gold'].map(tier => ({ givenName: 'Priya', custom: { tier } })),
+  );
   await navigateTo(page, 'CustomFields', { listId });
   await page.getByRole('button', { name: 'Tier Text' }).click();
 }
 
 test.beforeEach(({ page }) => openTierEditor(page));
 
-test('changing the type warns with the number of values that are cleared', async ({ page }) => {
+test('changing the type warns with the number of values that are cleared', async ({
+  page,
+}) => {
   await page.getByRole('radio', { name: 'Number' }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('1 value can’t be converted')).toBeVisible();
@@ -26,14 +42,20 @@ test('changing the type warns with the number of values that are cleared', async
   await expect(page.getByRole('button', { name: 'Tier Number' })).toBeVisible();
 });
 
-test('a text field that becomes a choice keeps its values as choices', async ({ page }) => {
+test('a text field that becomes a choice keeps its values as choices', async ({
+  page,
+}) => {
   await page.getByRole('radio', { name: 'Single choice' }).click();
-  await expect(page.getByRole('textbox', { name: 'Choice 2' })).toHaveValue('Gold');
+  await expect(page.getByRole('textbox', { name: 'Choice 2' })).toHaveValue(
+    'Gold',
+  );
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('Single choice · 1, Gold')).toBeVisible();
 });
 
-test('deleting a field warns with its count and can be undone', async ({ page }) => {
+test('deleting a field warns with its count and can be undone', async ({
+  page,
+}) => {
   await page.getByRole('button', { name: 'Delete field' }).click();
   await expect(page.getByText('3 values will be lost.')).toBeVisible();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();

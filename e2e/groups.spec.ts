@@ -14,7 +14,9 @@ test('a new group is listed with no contacts', async ({ page }) => {
   await page.getByRole('button', { name: 'New group' }).click();
   await page.getByLabel('Group name').fill('Board');
   await page.getByRole('button', { name: 'Create' }).click();
-  await expect(page.getByRole('button', { name: 'Board 0 contacts' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Board 0 contacts' }),
+  ).toBeVisible();
 });
 
 test('a group cannot take the name of another', async ({ page }) => {

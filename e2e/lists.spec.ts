@@ -15,14 +15,18 @@ function getListRow(page: Page, name: string) {
   return page.getByRole('button', { name: new RegExp(`^${name} 20 contacts`) });
 }
 
-test('a name over 60 characters is refused beside the field', async ({ page }) => {
+test('a name over 60 characters is refused beside the field', async ({
+  page,
+}) => {
   await page.getByRole('button', { name: 'New list', exact: true }).click();
   await page.getByLabel('List name').fill('a'.repeat(61));
   await page.getByRole('button', { name: 'Create' }).click();
   await expect(page.getByText('Use 60 characters or fewer.')).toBeVisible();
 });
 
-test('a full disk shows the cause and keeps the typed name', async ({ page }) => {
+test('a full disk shows the cause and keeps the typed name', async ({
+  page,
+}) => {
   await setSwitches(page, { isDiskFull: true });
   await page.getByRole('button', { name: 'New list', exact: true }).click();
   await page.getByLabel('List name').fill('Work');
@@ -53,7 +57,9 @@ test('a deleted list is restored after a restart', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByText('20 contacts · 30 days left')).toBeVisible();
   await openApp(page);
-  await page.getByRole('button', { name: 'Actions for deleted list Work' }).click();
+  await page
+    .getByRole('button', { name: 'Actions for deleted list Work' })
+    .click();
   await page.getByRole('menuitem', { name: 'Restore' }).click();
   await expect(getListRow(page, 'Work')).toBeVisible();
 });

@@ -1,8 +1,18 @@
-import { captureScreen, createList, describeEachWidth, expect, loadSampleList, navigateTo, test } from '../support';
+import {
+  captureScreen,
+  createList,
+  describeEachWidth,
+  expect,
+  loadSampleList,
+  navigateTo,
+  test,
+} from '../support';
 
 describeEachWidth(() => {
   test('custom fields', async ({ page }) => {
-    await navigateTo(page, 'CustomFields', { listId: await loadSampleList(page) });
+    await navigateTo(page, 'CustomFields', {
+      listId: await loadSampleList(page),
+    });
     await captureScreen(page, 'fields-default');
     await page.getByRole('button', { name: /^Tier Single choice/ }).click();
     await captureScreen(page, 'field-editor-choices');

@@ -1,4 +1,12 @@
-import { captureScreen, createList, describeEachWidth, expect, loadSampleList, openApp, test } from '../support';
+import {
+  captureScreen,
+  createList,
+  describeEachWidth,
+  expect,
+  loadSampleList,
+  openApp,
+  test,
+} from '../support';
 
 describeEachWidth(() => {
   test('list picker', async ({ page }) => {
@@ -13,7 +21,9 @@ describeEachWidth(() => {
       await createList(page, name);
     }
     await openApp(page);
-    await page.getByRole('button', { name: 'Actions for Old suppliers' }).click();
+    await page
+      .getByRole('button', { name: 'Actions for Old suppliers' })
+      .click();
     await captureScreen(page, 'lists-menu');
     await page.getByRole('menuitem', { name: 'Delete' }).click();
     await expect(page.getByText('Delete “Old suppliers”?')).toBeVisible();
