@@ -20,10 +20,12 @@ import {
 } from './keyValues';
 import { getRecords } from './recordQueries';
 import {
+  insertLocalVersions,
   LocalVersion,
   replaceStoredRecords,
   upsertLocalVersions,
 } from './recordStatements';
+import { indexNewRecords, updateSearchIndex } from './searchIndex';
 
 /** Bounds the time between two statements, during which the JavaScript thread is busy. */
 const BATCH_SIZE = 1000;
@@ -53,6 +55,8 @@ export class RecordTransaction implements SqlExecutor {
   /** Every change of content so far, in order. */
   readonly changes: RecordChange[] = [];
   hasLocalWrites = false;
+  /** The number of leading `changes` that the search rows reflect. */
+  private indexedChangeCount = 0;
 
   constructor(
     private readonly sql: SqlExecutor,
@@ -76,6 +80,41 @@ export class RecordTransaction implements SqlExecutor {
         await this.writeBatch(type as RecordType, batch, options);
       }
     }
+  }
+
+  /**
+   * Creates records like `write`, but reads nothing, which makes a bulk load faster. Each id must be
+   * unused, and `writes` must hold every method of each contact in it.
+   */
+  async insert(writes: RecordWrite[]): Promise<void> {
+    await this.updateSearchIndex();
+    const version = await this.createVersion({});
+    const changes: RecordChange[] = [];
+    for (const write of writes) {
+      const payload = applyWrite(null, write);
+      if (payload !== null) {
+        const { type, id } = write;
+        changes.push({ type, id, previousPayload: null, payload });
+      }
+    }
+    for (const typeChanges of Object.values(
+      groupBy(changes, change => change.type),
+    )) {
+      for (const batch of chunk(typeChanges, BATCH_SIZE)) {
+        await insertLocalVersions(this.sql, batch[0].type, batch, version);
+        this.changes.push(...batch);
+        this.hasLocalWrites = true;
+      }
+    }
+    await indexNewRecords(this.sql, changes, version.minUpdatedAt);
+    this.indexedChangeCount = this.changes.length;
+  }
+
+  /** Brings the search rows up to date with `changes`. */
+  async updateSearchIndex(): Promise<void> {
+    const changes = this.changes.slice(this.indexedChangeCount);
+    this.indexedChangeCount = this.changes.length;
+    await updateSearchIndex(this.sql, changes);
   }
 
   /** Stores versions that came from the server, with their envelopes unchanged. */

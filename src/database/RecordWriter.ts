@@ -3,7 +3,6 @@ import type { Unsubscribe } from '../platform/Network';
 import type { Clock } from '../platform/PlatformAdapters';
 import type { Database } from './Database';
 import { RecordTransaction } from './RecordTransaction';
-import { updateSearchIndex } from './searchIndex';
 import { undoChanges, UndoOptions } from './undoChanges';
 
 export interface Commit {
@@ -38,7 +37,7 @@ export class RecordWriter {
           this.clock,
         );
         await callback(transaction);
-        await updateSearchIndex(sql, transaction.changes);
+        await transaction.updateSearchIndex();
         return transaction;
       },
     );

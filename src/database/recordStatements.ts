@@ -33,13 +33,12 @@ function checkRecordSize(json: string): void {
   }
 }
 
-/** Writes `changes`, which are all of `type`, as new pending versions. */
-export async function upsertLocalVersions(
-  sql: SqlExecutor,
+/** Returns the part of an INSERT that follows its conflict resolution, with its parameters. */
+function buildLocalVersionRows(
   type: RecordType,
   changes: RecordChange[],
   version: LocalVersion,
-): Promise<void> {
+): { text: string; parameters: SqlValue[] } {
   const parameters: SqlValue[] = [
     type,
     version.minUpdatedAt,
@@ -59,11 +58,35 @@ export async function upsertLocalVersions(
       json,
     );
   }
-  await sql.query(
-    `INSERT INTO records (type, updated_at, device_id, versions, purged, pending,
+  const text = `INTO records (type, updated_at, device_id, versions, purged, pending,
        id, list_id, contact_id, group_id, payload, live)
      SELECT ?, ?, ?, ?, ?, 1, column1, column2, column3, column4, column5, column5 IS NOT NULL
-     FROM (${formatValuesList(changes.length, 5)}) WHERE true
+     FROM (${formatValuesList(changes.length, 5)})`;
+  return { text, parameters };
+}
+
+/** Writes `changes`, which are all of `type`, as first pending versions. Rejects when an id exists. */
+export async function insertLocalVersions(
+  sql: SqlExecutor,
+  type: RecordType,
+  changes: RecordChange[],
+  version: LocalVersion,
+): Promise<void> {
+  const { text, parameters } = buildLocalVersionRows(type, changes, version);
+  // OR FAIL leaves the rollback to the transaction, so SQLite copies no page to a statement journal.
+  await sql.query(`INSERT OR FAIL ${text}`, parameters);
+}
+
+/** Writes `changes`, which are all of `type`, as new pending versions. */
+export async function upsertLocalVersions(
+  sql: SqlExecutor,
+  type: RecordType,
+  changes: RecordChange[],
+  version: LocalVersion,
+): Promise<void> {
+  const { text, parameters } = buildLocalVersionRows(type, changes, version);
+  await sql.query(
+    `INSERT ${text} WHERE true
      ON CONFLICT (type, id) DO UPDATE SET
        updated_at = max(excluded.updated_at, updated_at + 1), device_id = excluded.device_id,
        versions = json_patch(versions, excluded.versions), purged = excluded.purged, pending = 1,

@@ -1,12 +1,16 @@
 import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
+import type { ContactPayload } from '../domain/contact';
+import { MethodPayload, resolvePreferredMethods } from '../domain/method';
 import { getParentKeys, RecordChange } from '../domain/record';
-import { getContactsWithMethods } from './contactQueries';
+import { ContactWithMethods, getContactsWithMethods } from './contactQueries';
 import { queryJsonElements, SqlExecutor } from './Database';
 import { getFieldSlots, updateFieldSlot } from './fieldSlots';
 import { flattenRecord, getListRecords } from './recordQueries';
 import { createSearchRow, IndexedField, SearchRow } from './searchKeys';
 import {
+  insertSearchRows,
   removeSearchRows,
   updateSearchTimestamps,
   upsertSearchRows,
@@ -28,24 +32,37 @@ async function getIndexedFields(
   }));
 }
 
-/** Derives the search rows of `contactIds` from their records. */
-export async function rebuildSearchRows(
+/** Returns a function that derives search rows. It reads the fields of each list once. */
+function createSearchRowFactory(
   sql: SqlExecutor,
-  contactIds: string[],
-): Promise<void> {
+): (contacts: ContactWithMethods[]) => Promise<SearchRow[]> {
   const fieldsByListId = new Map<string, IndexedField[]>();
-  for (const batchIds of chunk(contactIds, BATCH_SIZE)) {
-    const contacts = await getContactsWithMethods(sql, batchIds);
+  return async contacts => {
     const rows: SearchRow[] = [];
-    for (const contact of contacts.values()) {
+    for (const contact of contacts) {
       const fields =
         fieldsByListId.get(contact.listId) ??
         (await getIndexedFields(sql, contact.listId));
       fieldsByListId.set(contact.listId, fields);
       rows.push(createSearchRow(contact, fields));
     }
-    if (rows.length > 0) {
-      await upsertSearchRows(sql, rows);
+    return rows;
+  };
+}
+
+/** Derives the search rows of `contactIds` from their records. */
+export async function rebuildSearchRows(
+  sql: SqlExecutor,
+  contactIds: string[],
+): Promise<void> {
+  const createSearchRows = createSearchRowFactory(sql);
+  for (const batchIds of chunk(contactIds, BATCH_SIZE)) {
+    const contacts = await getContactsWithMethods(sql, batchIds);
+    if (contacts.size > 0) {
+      await upsertSearchRows(
+        sql,
+        await createSearchRows([...contacts.values()]),
+      );
     }
     if (contacts.size < batchIds.length) {
       await removeSearchRows(
@@ -122,4 +139,40 @@ export async function updateSearchIndex(
     }
   }
   await rebuildSearchRows(sql, [...contactIds]);
+}
+
+/** Adds the search rows for `changes`, which created whole contacts at `updatedAt`, without reading their records. */
+export async function indexNewRecords(
+  sql: SqlExecutor,
+  changes: RecordChange[],
+  updatedAt: number,
+): Promise<void> {
+  const {
+    contact: contactChanges = [],
+    contact_method: methodChanges = [],
+    custom_field: fieldChanges = [],
+  } = groupBy(changes, change => change.type);
+  for (const change of fieldChanges) {
+    await updateFieldSlot(sql, change);
+  }
+  const methodChangesByContactId = groupBy(
+    methodChanges,
+    change => change.payload?.contactId,
+  );
+  const createSearchRows = createSearchRowFactory(sql);
+  for (const batch of chunk(contactChanges, BATCH_SIZE)) {
+    const contacts = batch.map(({ id, payload }) => {
+      const methods = (methodChangesByContactId[id] ?? []).map(change =>
+        Object.assign(
+          { id: change.id, updatedAt },
+          change.payload as MethodPayload,
+        ),
+      );
+      return Object.assign(
+        { id, updatedAt, methods: resolvePreferredMethods(methods) },
+        payload as ContactPayload,
+      );
+    });
+    await insertSearchRows(sql, await createSearchRows(contacts));
+  }
 }

@@ -3,18 +3,27 @@ import type { SqlValue } from '../platform/SqlDriver';
 import { formatValuesList, SqlExecutor } from './Database';
 import { KEY_COLUMNS, SearchRow } from './searchKeys';
 
+const CUSTOM_KEY_INDEX = KEY_COLUMNS.indexOf('custom');
+
+const PLAIN_KEY_VALUES = KEY_COLUMNS.map((_, index) => `column${index + 1}`);
+
 // Reading a member of JSONB parses nothing.
-const KEY_VALUES = KEY_COLUMNS.map((column, index) =>
-  column === 'custom' ? `jsonb(column${index + 1})` : `column${index + 1}`,
-).join(', ');
+const JSONB_KEY_VALUES = PLAIN_KEY_VALUES.map((value, index) =>
+  index === CUSTOM_KEY_INDEX ? `jsonb(${value})` : value,
+);
 
 const KEY_ASSIGNMENTS = KEY_COLUMNS.slice(1)
   .map(column => `${column} = excluded.${column}`)
   .join(', ');
 
-export async function upsertSearchRows(
+/**
+ * A function call or an upsert makes SQLite copy each page that the statement changes to a statement
+ * journal, so neither is used without need.
+ */
+async function writeSearchRows(
   sql: SqlExecutor,
   rows: SearchRow[],
+  upsertClause: string,
 ): Promise<void> {
   const keyParameters: SqlValue[] = [];
   const textParameters: SqlValue[] = [];
@@ -22,23 +31,42 @@ export async function upsertSearchRows(
     keyParameters.push(...keys);
     textParameters.push(keys[0], fieldsText, notesText);
   }
+  const keyValues = rows.some(row => row.keys[CUSTOM_KEY_INDEX] !== null)
+    ? JSONB_KEY_VALUES
+    : PLAIN_KEY_VALUES;
+  const keyRows = formatValuesList(rows.length, KEY_COLUMNS.length);
   await sql.query(
-    `INSERT INTO contact_keys (${KEY_COLUMNS.join(', ')})
-     SELECT ${KEY_VALUES} FROM (${formatValuesList(
-      rows.length,
-      KEY_COLUMNS.length,
-    )}) WHERE true
-     ON CONFLICT (contact_id) DO UPDATE SET ${KEY_ASSIGNMENTS}`,
+    `INSERT OR FAIL INTO contact_keys (${KEY_COLUMNS.join(', ')})
+     SELECT ${keyValues.join(
+       ', ',
+     )} FROM (${keyRows}) WHERE true ${upsertClause}`,
     keyParameters,
   );
+  const textRows = formatValuesList(rows.length, 3);
   await sql.query(
     `INSERT OR REPLACE INTO contact_text (row_id, fields, notes)
-     SELECT k.row_id, column2, column3 FROM (${formatValuesList(
-       rows.length,
-       3,
-     )})
+     SELECT k.row_id, column2, column3 FROM (${textRows})
      CROSS JOIN contact_keys k ON k.contact_id = column1`,
     textParameters,
+  );
+}
+
+/** Rejects when a contact of `rows` has search rows. */
+export function insertSearchRows(
+  sql: SqlExecutor,
+  rows: SearchRow[],
+): Promise<void> {
+  return writeSearchRows(sql, rows, '');
+}
+
+export function upsertSearchRows(
+  sql: SqlExecutor,
+  rows: SearchRow[],
+): Promise<void> {
+  return writeSearchRows(
+    sql,
+    rows,
+    `ON CONFLICT (contact_id) DO UPDATE SET ${KEY_ASSIGNMENTS}`,
   );
 }
 

@@ -1,5 +1,6 @@
 // Marks, memberships, layouts and dismissed pairs derive their id from their keys, so two devices that
 // do the same thing write the same record.
+import uniq from 'lodash/uniq';
 import { v5 as uuidv5 } from 'uuid';
 import type { ContactContent } from './contact';
 import type { ColumnSetting, WidthClass } from './layout';
@@ -120,7 +121,7 @@ export function createContactWrites(
     ...content.methods.map((method, order) =>
       createMethodWrite(createId(), id, method, order),
     ),
-    ...content.groupIds.map(groupId =>
+    ...uniq(content.groupIds).map(groupId =>
       createMembershipWrite(groupId, id, true),
     ),
   ];

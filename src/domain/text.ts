@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr';
+import memoize from 'lodash/memoize';
 
 const NON_ASCII = /[^\x20-\x7e\n]/;
 const NON_ASCII_RUNS = /[^\x20-\x7e\n]+/g;
@@ -7,7 +8,7 @@ const COMBINING_MARKS =
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTERS = /[\x00-\x1f\x7f\u00a0]/g;
 
-function foldNonAsciiRun(run: string): string {
+function foldCharacters(run: string): string {
   const baseLetters = run
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
@@ -17,6 +18,13 @@ function foldNonAsciiRun(run: string): string {
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(CONTROL_CHARACTERS, ' ');
+}
+
+const foldCharacter = memoize(foldCharacters);
+
+/** In Latin text, most runs are one of a few accented letters and punctuation marks. */
+function foldNonAsciiRun(run: string): string {
+  return run.length === 1 ? foldCharacter(run) : foldCharacters(run);
 }
 
 /**

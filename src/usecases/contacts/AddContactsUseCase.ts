@@ -39,7 +39,7 @@ export async function writeNewContacts(
     createdAt,
     content,
   }));
-  await transaction.write(
+  await transaction.insert(
     contacts.flatMap(contact =>
       createContactWrites(contact, services.createId),
     ),

@@ -29,7 +29,11 @@ export async function duplicateList(
   }
   const remapper = new RecordRemapper(createId(), createId);
   const writeCopies = (sourceRecords: ListChildRecord[]) =>
-    records.write(sourceRecords.map(record => remapper.remapRecord(record)));
+    records.runTransaction(transaction =>
+      transaction.insert(
+        sourceRecords.map(record => remapper.remapRecord(record)),
+      ),
+    );
 
   const copy = {
     ...remapper.remapList(list),
