@@ -9,10 +9,12 @@ import type {
   SharedValue,
 } from '../../domain/duplicates/DuplicateFinder';
 import { parseMatchKey } from '../../domain/duplicates/matchKeys';
+import { listMergeFields } from '../../domain/duplicates/mergeFields';
 import { formatCount } from '../../domain/locale';
 import { DEFAULT_VIEW_STATE } from '../../domain/view';
 import { useAction } from '../../hooks/useAction';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useListSchema } from '../../hooks/useListSchema';
 import { useTask } from '../../hooks/useTask';
 import { useViewState } from '../../hooks/useViewState';
 import type { ScreenProps } from '../../navigation/routes';
@@ -39,6 +41,9 @@ export function DuplicatesScreen({
   const query = useDatabaseQuery(
     useCallback(sql => findDuplicates(sql, listId), [listId]),
     ['contact', 'contact_method', 'dismissed_duplicate'],
+  );
+  const fields = listMergeFields(
+    useListSchema(listId).data?.customFields ?? [],
   );
   const pairCount = query.data?.pairs.length ?? 0;
 
@@ -68,6 +73,7 @@ export function DuplicatesScreen({
     ) : (
       <PairCard
         pair={item}
+        fields={fields}
         onMerge={() =>
           navigation.navigate('Merge', { listId, contactIds: item.contactIds })
         }

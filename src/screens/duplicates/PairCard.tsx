@@ -4,6 +4,7 @@ import { Button, Row, Section, SkeletonRows, Tag } from '../../components/ui';
 import { Contact, formatDisplayName } from '../../domain/contact';
 import type { DuplicatePair } from '../../domain/duplicates/DuplicateFinder';
 import type { MatchKind } from '../../domain/duplicates/matchKeys';
+import { isConflicting, MergeField } from '../../domain/duplicates/mergeFields';
 import { findPreferredMethod } from '../../domain/method';
 import { joinParts } from '../../domain/text';
 import { createThemedStyles } from '../../theme';
@@ -15,8 +16,11 @@ const REASON_TAGS: Record<MatchKind, { label: string; tintIndex: number }> = {
   email: { label: 'Same e-mail', tintIndex: 4 },
 };
 
+const CONFLICT_TINT_INDEX = 2;
+
 interface PairCardProps {
   pair: DuplicatePair;
+  fields: MergeField[];
   onMerge(): void;
   onDismiss(): void;
 }
@@ -32,9 +36,24 @@ function describeContact(contact: Contact): string {
   );
 }
 
-export function PairCard({ pair, onMerge, onDismiss }: PairCardProps) {
+/** Names the fields that keep the pair from being an exact match; null when there are none. */
+function describeConflicts(
+  fields: MergeField[],
+  [first, second]: Contact[],
+): string | null {
+  const labels = fields
+    .filter(field => second && isConflicting(field, first, second))
+    .map(field => field.label);
+  if (labels.length > 1) {
+    return `${labels.length} fields differ`;
+  }
+  return labels.length === 1 ? `${labels[0]} differs` : null;
+}
+
+export function PairCard({ pair, fields, onMerge, onDismiss }: PairCardProps) {
   const styles = useStyles();
   const contacts = useContactPair(pair.contactIds).data;
+  const conflictText = describeConflicts(fields, contacts ?? []);
   return (
     <Section>
       <View>
@@ -42,6 +61,9 @@ export function PairCard({ pair, onMerge, onDismiss }: PairCardProps) {
           {pair.reasons.map(reason => (
             <Tag key={reason} {...REASON_TAGS[reason]} />
           ))}
+          {conflictText && (
+            <Tag label={conflictText} tintIndex={CONFLICT_TINT_INDEX} />
+          )}
         </View>
         {contacts?.map(contact => (
           <Row
