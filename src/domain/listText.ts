@@ -1,6 +1,12 @@
+function escapeItem(item: string): string {
+  return item.includes(';') || item.includes('\\')
+    ? item.replace(/[\\;]/g, '\\$&')
+    : item;
+}
+
 /** Joins `items` so that `parseList` returns them, whatever characters they contain. */
 export function formatList(items: string[]): string {
-  const text = items.map(item => item.replace(/[\\;]/g, '\\$&')).join('; ');
+  const text = items.map(escapeItem).join('; ');
   // Without a semicolon, `parseList` would split at the commas.
   return items.length === 1 && /[,\n]/.test(text) ? `${text};` : text;
 }

@@ -7,10 +7,15 @@ export async function getContacts(
   sql: SqlExecutor,
   contactIds: string[],
 ): Promise<Contact[]> {
-  const contacts = new Map<string, Contact>();
-  for (const [id, contact] of await getContactsWithMethods(sql, contactIds)) {
-    contacts.set(id, Object.assign(contact, { marked: false, groupIds: [] }));
-  }
+  // The contacts were parsed for this call, so they are extended in place.
+  const contacts = (await getContactsWithMethods(sql, contactIds)) as Map<
+    string,
+    Contact
+  >;
+  contacts.forEach(contact => {
+    contact.marked = false;
+    contact.groupIds = [];
+  });
   // A mark has no group id. A membership of a deleted group is hidden.
   const links = await queryJsonElements<[string, string | null]>(
     sql,

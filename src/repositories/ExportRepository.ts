@@ -1,5 +1,6 @@
+import countBy from 'lodash/countBy';
 import { queryJsonElements, SqlExecutor } from '../database/Database';
-import type { MethodKind } from '../domain/method';
+import { METHOD_KINDS, MethodKind } from '../domain/method';
 
 /** Bounds the size of the id list that one statement binds. */
 const BATCH_SIZE = 10_000;
@@ -11,17 +12,19 @@ export async function getMaxMethodCounts(
 ): Promise<Record<MethodKind, number>> {
   const maxCounts = { phone: 0, email: 0, url: 0, address: 0 };
   for (let index = 0; index < contactIds.length; index += BATCH_SIZE) {
-    const rows = await sql.query<{ kind: MethodKind; maxCount: number }>(
-      `SELECT kind, max(method_count) AS maxCount FROM (
-         SELECT r.payload ->> 'kind' AS kind, count(*) AS method_count
-         FROM json_each(?) ids CROSS JOIN records r INDEXED BY records_by_contact
-           ON r.contact_id = ids.value AND r.type = 'contact_method'
-         GROUP BY ids.key, kind)
-       GROUP BY kind`,
-      [JSON.stringify(contactIds.slice(index, index + BATCH_SIZE))],
+    // Each row lists the kinds of one contact's methods. Grouping by contact and kind would sort every method.
+    const rows = await sql.query<{ kinds: string | null }>(
+      `SELECT DISTINCT (
+         SELECT group_concat(r.payload ->> 'kind') FROM records r INDEXED BY records_by_contact
+         WHERE r.contact_id = ids.value AND r.type = 'contact_method') AS kinds
+       FROM json_each(?) ids`,
+      [JSON.stringify(contactIds.slice(index, index + BATCH_SIZE).sort())],
     );
-    for (const { kind, maxCount } of rows) {
-      maxCounts[kind] = Math.max(maxCounts[kind], maxCount);
+    for (const { kinds } of rows) {
+      const counts = countBy(kinds?.split(','));
+      for (const kind of METHOD_KINDS) {
+        maxCounts[kind] = Math.max(maxCounts[kind], counts[kind] ?? 0);
+      }
     }
   }
   return maxCounts;

@@ -9,16 +9,22 @@ export const BYTE_ORDER_MARK = '\ufeff';
 /** Spreadsheets also split at semicolons and tabs. */
 const QUOTED_CHARACTER = /[",;\t\r\n]/;
 
-// `Papa.unparse` makes several passes over each cell, empty ones included, which is too slow without a JIT.
-function formatCell(cell: CsvCell): CsvCell {
-  if (cell === '' || typeof cell === 'number') {
-    return cell;
-  }
+function formatText(cell: string): string {
   const text = escapeFormula(cell);
   return QUOTED_CHARACTER.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
-/** Returns one RFC 4180 record, in which no cell is a formula. */
+/**
+ * Returns one RFC 4180 record, in which no cell is a formula. `Papa.unparse` makes several passes over
+ * each cell, empty ones included, which is too slow without a JIT.
+ */
 export function formatCsvRow(cells: CsvCell[]): string {
-  return `${cells.map(formatCell).join(',') || '""'}\r\n`;
+  const texts = cells.slice();
+  for (let index = 0; index < cells.length; index += 1) {
+    const cell = cells[index];
+    if (cell !== '' && typeof cell === 'string') {
+      texts[index] = formatText(cell);
+    }
+  }
+  return `${texts.join(',') || '""'}\r\n`;
 }

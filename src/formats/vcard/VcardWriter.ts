@@ -7,13 +7,7 @@ import { extractPlainText } from '../notes/plainText';
 import { BIRTHDAY_FIELD, formatDateWithoutYear } from '../records/addValues';
 import { getGroupNames, hasFormatting } from '../records/exportValues';
 import { formatFieldText } from '../records/fieldText';
-import {
-  escapeComponent,
-  escapeText,
-  escapeUri,
-  foldAsciiLine,
-  foldLine,
-} from './contentLines';
+import { escapeComponent, escapeText, escapeUri } from './contentLines';
 import {
   FIELD_PROPERTY,
   FIELD_TYPE_PARAMETER,
@@ -36,6 +30,16 @@ export interface CardOptions {
   definesFields: boolean;
 }
 
+const UNLABELLED_TYPES = ['', ';TYPE=PREF'];
+/** The TYPE parameter of each label that needs no X-ABLabel, without and with the preferred flag. */
+const TYPE_PARAMETERS = new Map([
+  ['', UNLABELLED_TYPES],
+  ...[...TYPES_BY_LABEL].map(([label, types]): [string, string[]] => [
+    label,
+    [`;TYPE=${types.join(',')}`, `;TYPE=${types.join(',')},PREF`],
+  ]),
+]);
+
 function formatMethodValue(method: MethodContent): string {
   if (method.kind === 'address') {
     const { street, city, region, postcode, country } = method;
@@ -45,60 +49,60 @@ function formatMethodValue(method: MethodContent): string {
   return (method.kind === 'url' ? escapeUri : escapeText)(method.value);
 }
 
-function addMethodLines(lines: string[], methods: MethodContent[]): void {
+function formatMethodLines(methods: MethodContent[]): string {
+  let lines = '';
   let itemCount = 0;
   for (const method of methods) {
-    const labelTypes = TYPES_BY_LABEL.get(method.label);
-    let types = labelTypes?.join(',') ?? '';
-    if (method.preferred) {
-      types += types === '' ? 'PREF' : ',PREF';
-    }
-    const line = `${PROPERTIES_BY_KIND[method.kind]}${
-      types && `;TYPE=${types}`
-    }:${formatMethodValue(method)}`;
-    if (labelTypes || method.label === '') {
-      lines.push(line);
+    const { kind, label, preferred } = method;
+    const types = TYPE_PARAMETERS.get(label);
+    const line = `${PROPERTIES_BY_KIND[kind]}${
+      (types ?? UNLABELLED_TYPES)[preferred ? 1 : 0]
+    }:${formatMethodValue(method)}\r\n`;
+    if (types) {
+      lines += line;
     } else {
       itemCount += 1;
-      lines.push(
-        `item${itemCount}.${line}`,
-        `item${itemCount}.X-ABLabel:${escapeText(method.label)}`,
-      );
+      const group = `item${itemCount}`;
+      lines += `${group}.${line}${group}.X-ABLabel:${escapeText(label)}\r\n`;
     }
   }
+  return lines;
 }
 
-function addNameLines(lines: string[], contact: Contact): void {
+function formatNameLines(contact: Contact): string {
   const { familyName, givenName, middleName, company, title } = contact;
-  lines.push(
-    `N:${[familyName, givenName, middleName].map(escapeComponent).join(';')};;`,
-    `FN:${escapeText(formatDisplayName(contact))}`,
-  );
+  const components = [familyName, givenName, middleName].map(escapeComponent);
+  let lines = `N:${components.join(';')};;\r\n`;
+  lines += `FN:${escapeText(formatDisplayName(contact))}\r\n`;
   if (company !== '') {
-    lines.push(`ORG:${escapeComponent(company)}`);
+    lines += `ORG:${escapeComponent(company)}\r\n`;
   }
-  if (isBlank(familyName + givenName)) {
-    lines.push('X-ABShowAs:COMPANY');
+  if (isBlank(familyName) && isBlank(givenName)) {
+    lines += 'X-ABShowAs:COMPANY\r\n';
   }
-  if (title !== '') {
-    lines.push(`TITLE:${escapeText(title)}`);
-  }
+  return title === '' ? lines : `${lines}TITLE:${escapeText(title)}\r\n`;
 }
 
-function addNotesLines(lines: string[], notesRich: string): void {
+function formatNotesLines(notesRich: string): string {
+  if (notesRich === '') {
+    return '';
+  }
   const plainNotes = extractPlainText(notesRich);
-  if (plainNotes !== '') {
-    lines.push(`NOTE:${escapeText(plainNotes)}`);
-  }
-  if (hasFormatting(notesRich, plainNotes)) {
-    lines.push(`${RICH_NOTES_PROPERTY}:${escapeText(notesRich)}`);
-  }
+  const lines = plainNotes && `NOTE:${escapeText(plainNotes)}\r\n`;
+  return hasFormatting(notesRich, plainNotes)
+    ? `${lines}${RICH_NOTES_PROPERTY}:${escapeText(notesRich)}\r\n`
+    : lines;
 }
 
 /** Returns the line of `property` up to the end of the field's name. */
 function formatFieldHead(property: string, field: CustomField): string {
   const name = escapeComponent(field.name);
   return `${property};${FIELD_TYPE_PARAMETER}=${field.type}:${name}`;
+}
+
+function formatDefinitionLine(field: CustomField): string {
+  const head = formatFieldHead(FIELD_PROPERTY, field);
+  return `${[head, ...field.choices.map(escapeComponent)].join(';')}\r\n`;
 }
 
 /** Formats the contacts of one list as vCard 3.0. See docs/formats.md. */
@@ -117,46 +121,40 @@ export class VcardWriter {
     );
   }
 
+  /** Returns the unfolded lines of the card, for `encodeFoldedLines`. */
   formatCard(contact: Contact, { photo, definesFields }: CardOptions): string {
-    const lines: string[] = [];
-    addNameLines(lines, contact);
-    addMethodLines(lines, contact.methods);
+    let lines = formatNameLines(contact) + formatMethodLines(contact.methods);
     const groupNames = getGroupNames(contact, this.schema.groups);
     if (groupNames.length > 0) {
-      lines.push(`CATEGORIES:${groupNames.map(escapeText).join(',')}`);
+      lines += `CATEGORIES:${groupNames.map(escapeText).join(',')}\r\n`;
     }
-    addNotesLines(lines, contact.notesRich);
+    lines += formatNotesLines(contact.notesRich);
     if (definesFields) {
-      this.addDefinitionLines(lines);
+      lines += this.schema.customFields.map(formatDefinitionLine).join('');
     }
-    this.addValueLines(lines, contact);
-    const foldedLines = lines.map(foldLine);
+    lines += this.formatValueLines(contact);
     if (photo !== null) {
-      foldedLines.push(foldAsciiLine(`PHOTO;ENCODING=b;TYPE=JPEG:${photo}`));
+      lines += `PHOTO;ENCODING=b;TYPE=JPEG:${photo}\r\n`;
     }
-    const content = foldedLines.join('\r\n');
-    return `BEGIN:VCARD\r\nVERSION:3.0\r\n${content}\r\nEND:VCARD\r\n`;
+    return `BEGIN:VCARD\r\nVERSION:3.0\r\n${lines}END:VCARD\r\n`;
   }
 
-  private addDefinitionLines(lines: string[]): void {
-    for (const field of this.schema.customFields) {
-      const head = formatFieldHead(FIELD_PROPERTY, field);
-      lines.push([head, ...field.choices.map(escapeComponent)].join(';'));
-    }
-  }
-
-  private addValueLines(lines: string[], contact: Contact): void {
-    this.schema.customFields.forEach((field, index) => {
-      const value = readCustomValue(field, contact.custom);
+  private formatValueLines({ custom }: Contact): string {
+    const { customFields } = this.schema;
+    let lines = '';
+    for (let index = 0; index < customFields.length; index += 1) {
+      const field = customFields[index];
+      const value = readCustomValue(field, custom);
       if (value === null) {
-        return;
+        continue;
       }
       const text = formatFieldText(value);
-      lines.push(`${this.valueHeads[index]};${escapeComponent(text)}`);
+      lines += `${this.valueHeads[index]};${escapeComponent(text)}\r\n`;
       // In BDAY, the years 0000 and 1604 mean that the year is unknown.
       if (field === this.birthdayField && !formatDateWithoutYear(text)) {
-        lines.push(`BDAY:${text}`);
+        lines += `BDAY:${text}\r\n`;
       }
-    });
+    }
+    return lines;
   }
 }

@@ -1,13 +1,12 @@
 // The escaping and folding of vCard 3.0 (RFC 2425 5.8.1, RFC 2426 4).
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+
 const MAX_LINE_BYTES = 75;
 /** A continuation line starts with a space. */
 const PART_BYTES = MAX_LINE_BYTES - 1;
-const MAX_BYTES_PER_CODE_UNIT = 3;
-/** This many code units of any text fit in one part. */
-const SAFE_LENGTH = Math.floor(PART_BYTES / MAX_BYTES_PER_CODE_UNIT);
-const FOLD = '\r\n ';
-const NON_ASCII = /[\x80-\uffff]/;
-const NON_ASCII_UNITS = /[\x80-\uffff]/g;
+const MAX_CHARACTER_BYTES = 4;
+const FOLD = utf8fromStringLoose('\r\n ');
+const CARRIAGE_RETURN = 0x0d;
 const SPECIAL_CHARACTER = /[\\,;\r\n]/;
 
 /** A URI is not a text value: its commas and semicolons stay as they are. */
@@ -30,40 +29,41 @@ export function escapeComponent(text: string): string {
     : text;
 }
 
-/** Like `foldLine`, for a `line` that is known to be ASCII. */
-export function foldAsciiLine(line: string): string {
-  const parts: string[] = [];
-  for (let index = 0; index < line.length; index += PART_BYTES) {
-    parts.push(line.slice(index, index + PART_BYTES));
+/** Returns the index of the first byte of the UTF-8 character that has a byte at `index`. */
+function findCharacterStart(bytes: Uint8Array, index: number): number {
+  let startIndex = index;
+  while (bytes[startIndex] >= 0x80 && bytes[startIndex] < 0xc0) {
+    startIndex -= 1;
   }
-  return parts.join(FOLD);
+  return startIndex;
 }
 
-/** Returns a start of `text` that fits in one part. It takes each non-ASCII code unit for three bytes. */
-function takePart(text: string): string {
-  const nonAsciiCount = text.match(NON_ASCII_UNITS)?.length ?? 0;
-  if (nonAsciiCount === 0) {
-    return text;
+/**
+ * Returns `lines`, each of which ends with CRLF, as UTF-8 that is folded at 75 bytes and never inside a
+ * character. Folding the bytes spares a scan of each line for non-ASCII characters.
+ */
+export function encodeFoldedLines(lines: string): Uint8Array {
+  const bytes = utf8fromStringLoose(lines);
+  const maxFoldCount = Math.ceil(
+    bytes.length / (PART_BYTES - MAX_CHARACTER_BYTES),
+  );
+  const output = new Uint8Array(bytes.length + maxFoldCount * FOLD.length);
+  let outputLength = 0;
+  let copiedCount = 0;
+  let startIndex = 0;
+  let endIndex = bytes.indexOf(CARRIAGE_RETURN);
+  while (endIndex >= 0) {
+    while (endIndex - startIndex > PART_BYTES) {
+      startIndex = findCharacterStart(bytes, startIndex + PART_BYTES);
+      output.set(bytes.subarray(copiedCount, startIndex), outputLength);
+      outputLength += startIndex - copiedCount;
+      output.set(FOLD, outputLength);
+      outputLength += FOLD.length;
+      copiedCount = startIndex;
+    }
+    startIndex = endIndex + '\r\n'.length;
+    endIndex = bytes.indexOf(CARRIAGE_RETURN, startIndex);
   }
-  const extraBytes = nonAsciiCount * (MAX_BYTES_PER_CODE_UNIT - 1);
-  const length = Math.max(PART_BYTES - extraBytes, SAFE_LENGTH);
-  const splitsSurrogatePair = (text.codePointAt(length - 1) ?? 0) > 0xffff;
-  return text.slice(0, splitsSurrogatePair ? length - 1 : length);
-}
-
-/** Folds `line` into lines of at most 75 bytes of UTF-8, and never inside a character. */
-export function foldLine(line: string): string {
-  if (line.length <= SAFE_LENGTH) {
-    return line;
-  }
-  if (!NON_ASCII.test(line)) {
-    return line.length <= MAX_LINE_BYTES ? line : foldAsciiLine(line);
-  }
-  const parts: string[] = [];
-  for (let index = 0; index < line.length; ) {
-    const part = takePart(line.slice(index, index + PART_BYTES));
-    parts.push(part);
-    index += part.length;
-  }
-  return parts.join(FOLD);
+  output.set(bytes.subarray(copiedCount), outputLength);
+  return output.subarray(0, outputLength + bytes.length - copiedCount);
 }

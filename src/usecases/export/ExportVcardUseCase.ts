@@ -1,5 +1,6 @@
 import type { ListSchema } from '../../domain/list';
 import type { TaskControl } from '../../domain/progress';
+import { encodeFoldedLines } from '../../formats/vcard/contentLines';
 import { VcardWriter } from '../../formats/vcard/VcardWriter';
 import type { FileWriter } from '../../services/FileWriter';
 import type { Services } from '../../services/Services';
@@ -29,7 +30,7 @@ export async function writeVcards(
   const missingPhotoRefs = new Set<string>();
   let contactCount = 0;
   await readContactPages(services, contactIds, control, async contacts => {
-    const cards: string[] = [];
+    let cards = '';
     for (const contact of contacts) {
       const { photoRef } = contact;
       let photo: string | null = null;
@@ -39,14 +40,15 @@ export async function writeVcards(
         missingPhotoRefs.add(photoRef);
       }
       const definesFields = includesDefinitions && contactCount === 0;
-      cards.push(vcardWriter.formatCard(contact, { photo, definesFields }));
+      cards += vcardWriter.formatCard(contact, { photo, definesFields });
       contactCount += 1;
       // This keeps one photo in memory at a time.
       if (photo !== null) {
-        await writer.writeText(cards.splice(0).join(''));
+        await writer.writeBytes(encodeFoldedLines(cards));
+        cards = '';
       }
     }
-    await writer.writeText(cards.join(''));
+    await writer.writeBytes(encodeFoldedLines(cards));
   });
   return { contactCount, missingPhotoCount: missingPhotoRefs.size };
 }
