@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { UserError } from '../../src/domain/errors';
+import { suggestDateOrder } from '../../src/formats/csv/suggestDateOrder';
 import { suggestMappings } from '../../src/formats/csv/suggestMappings';
 import type { PickedFile } from '../../src/platform/DocumentPicker';
 import { getCustomFields } from '../../src/repositories/ListRepository';
@@ -43,7 +44,13 @@ export async function importPickedFile(
         services,
         preview,
         suggestMappings(preview.columns, fields),
-        options,
+        {
+          dateOrder: suggestDateOrder(
+            preview.columns,
+            services.adapters.locale.languageTag,
+          ),
+          ...options,
+        },
       );
     }
     case 'undecodable':

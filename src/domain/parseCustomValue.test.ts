@@ -22,6 +22,8 @@ test.each([
   ['1', true],
   ['FALSE', false],
   ['0', false],
+  ['Paid', true],
+  ['✔\ufe0f', true],
   ['maybe', null],
 ])('yes/no: %s is %s', (text, expected) => {
   expect(parseText('bool', text)).toBe(expected);
@@ -53,6 +55,8 @@ test.each([
   ['Monday, January 16th, 2023', 'en-US', '2023-01-16'],
   ['5. März 1979', 'de-DE', '1979-03-05'],
   ['1979年6月5日', 'ja-JP', '1979-06-05'],
+  ['24.03.1984', 'en-US', '1984-03-24'],
+  ['24/03/1984', 'en-US', null],
   ['2/30/1990', 'en-US', null],
   ['3/4', 'en-US', null],
   ['March 1984', 'en-US', null],

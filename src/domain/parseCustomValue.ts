@@ -24,18 +24,19 @@ export function createValueConventions(
 }
 
 const TRUE_WORDS = new Set(
-  'yes y true x 1 on checked ✓ ✔ ☑ ja j wahr oui vrai si sim vero waar'.split(
+  'yes y true x 1 on checked paid ✓ ✔ ☑ ✅ ja j wahr oui vrai si sim vero waar'.split(
     ' ',
   ),
 );
 const FALSE_WORDS = new Set(
-  'no n false 0 off unchecked ☐ nein falsch non faux nao falso nee onwaar'.split(
+  'no n false 0 off unchecked unpaid ☐ ❌ nein falsch non faux nao falso nee onwaar'.split(
     ' ',
   ),
 );
 
 export function parseBoolean(text: string): boolean | null {
-  const word = foldText(text);
+  // A phone's keyboard follows a check mark with the selector of its emoji form.
+  const word = foldText(text).replace('\ufe0f', '');
   if (TRUE_WORDS.has(word)) {
     return true;
   }

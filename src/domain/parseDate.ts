@@ -54,6 +54,7 @@ const NUMERIC_DATE =
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 const WEEKDAY = /^([^\d\s]+,|(mon|tue|wed|thu|fri|sat|sun)[a-z]*) /;
 const MAX_DATE_LENGTH = 60;
+const MONTH_COUNT = 12;
 
 /** Returns the year, month and day of `text` as written. */
 function splitDate(
@@ -69,7 +70,9 @@ function splitDate(
     ) {
       return [first, second, third];
     }
-    return conventions.dateOrder === 'dmy'
+    // No locale writes the month first between full stops, so 24.03.1984 has one reading.
+    return conventions.dateOrder === 'dmy' ||
+      (Number(first) > MONTH_COUNT && text[first.length] === '.')
       ? [third, second, first]
       : [third, first, second];
   }

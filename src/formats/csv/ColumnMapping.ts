@@ -26,6 +26,8 @@ export type MethodPart =
   | 'label'
   | 'preferred'
   | 'street'
+  /** Joins the street's line, before or after it as their columns are. */
+  | 'houseNumber'
   | 'city'
   | 'region'
   | 'postcode'

@@ -19,8 +19,9 @@ import {
 } from './methodColumns';
 
 const GOOGLE_HEADER = /^(\S+ \d+ - (Value|Formatted)|Group Membership)$/i;
-/** "Venn, Marisol", but not "Acme, Inc." or "Rooke, Jr.". */
-const FAMILY_NAME_FIRST = /^([^\s,]+), *(?!(?:Inc|LLC|Ltd|Jr|Sr)\b)([^,]+)$/i;
+/** "Venn, Marisol" or "de la Cruz, Ana", but not "Acme, Inc." or "Rooke, Jr.". */
+const FAMILY_NAME_FIRST =
+  /^([^,]+), *(?! |(?:Inc|LL[CP]|Ltd|PLC|GmbH|Jr|Sr|I{2,3}|IV|Ph\.?D|M\.?D|DDS|MBA|CPA|Esq)\b)([^,]+)$/i;
 
 function isGoogleColumn(
   { header, samples }: CsvColumn,
@@ -34,9 +35,17 @@ function isGoogleColumn(
 }
 
 function readFullName(contact: ImportedContact, fullName: string): void {
+  const { givenName, middleName, familyName, company } = contact;
   const match =
-    fullName === contact.company ? null : FAMILY_NAME_FIRST.exec(fullName);
-  addFullName(contact, match ? `${match[2]} ${match[1]}` : fullName);
+    givenName + middleName + familyName === '' && fullName !== company
+      ? FAMILY_NAME_FIRST.exec(fullName)
+      : null;
+  if (match) {
+    contact.familyName = match[1].trim();
+    contact.givenName = match[2];
+  } else {
+    addFullName(contact, fullName);
+  }
 }
 
 /** Returns the function that turns the cells of one record into a contact. */

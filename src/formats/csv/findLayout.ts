@@ -22,9 +22,19 @@ const MAX_HEAD_LINES = 100;
 const PHONE_NUMBER = /^\+?[\d\s().-]+$/;
 /** One more than a date has. */
 const MIN_PHONE_DIGITS = 9;
+/** Membership systems write `="0123"` so that Excel keeps the leading zero. */
+const TEXT_FORMULA = /^="([^"]*)"$/;
 
 export function cleanCell(cell: string): string {
-  return cell === '' ? cell : unescapeFormula(cell.trim()).trim();
+  const text = cell.trim();
+  switch (text[0]) {
+    case "'":
+      return unescapeFormula(text).trim();
+    case '=':
+      return TEXT_FORMULA.exec(text)?.[1].trim() ?? text;
+    default:
+      return text;
+  }
 }
 
 function countFilledCells(row: string[]): number {
@@ -35,6 +45,10 @@ export function isPhoneNumber(cell: string): boolean {
   return (
     PHONE_NUMBER.test(cell) && extractDigits(cell).length >= MIN_PHONE_DIGITS
   );
+}
+
+function hasMethodValue(row: string[]): boolean {
+  return row.some(cell => isValidEmail(cell) || isPhoneNumber(cell));
 }
 
 function countKnownHeaders(row: string[]): number {
@@ -49,21 +63,30 @@ function evaluateDelimiter(rows: string[][], delimiter: string) {
   const cellCounts = rows.map(countFilledCells);
   const scores = rows.map(countKnownHeaders);
   // One or two known words also occur in a title, such as "Notes:", and in a record, such as "Mobile".
-  const knownIndex = scores.findIndex(
-    (score, index) =>
-      score > 2 ||
-      (score === 2 &&
-        (cellCounts[index] === 2 ||
-          cellCounts
-            .slice(0, index)
-            .every(count => count < cellCounts[index]))),
+  const hasKnownHeaders = (index: number) =>
+    scores[index] > 2 ||
+    (scores[index] === 2 &&
+      (cellCounts[index] === 2 ||
+        cellCounts.slice(0, index).every(count => count < cellCounts[index])));
+  // A title such as "Phone: 555 010 1234, E-mail: …" has values, and a row of sections has a fuller row below it.
+  const isTitle = (index: number) =>
+    rows.some(
+      (row, laterIndex) =>
+        laterIndex > index &&
+        hasKnownHeaders(laterIndex) &&
+        !hasMethodValue(row) &&
+        (hasMethodValue(rows[index]) ||
+          (laterIndex === index + 1 &&
+            scores[laterIndex] > scores[index] &&
+            cellCounts[laterIndex] > cellCounts[index])),
+    );
+  const knownIndex = rows.findIndex(
+    (_, index) => hasKnownHeaders(index) && !isTitle(index),
   );
   const maxCellCount = Math.max(...cellCounts);
   const wideIndex = cellCounts.findIndex(count => count * 2 > maxCellCount);
   const headerIndex = knownIndex >= 0 ? knownIndex : Math.max(wideIndex, 0);
-  const hasHeader =
-    knownIndex >= 0 ||
-    !rows[headerIndex]?.some(cell => isValidEmail(cell) || isPhoneNumber(cell));
+  const hasHeader = knownIndex >= 0 || !hasMethodValue(rows[headerIndex] ?? []);
   const score = hasHeader ? scores[headerIndex] ?? 0 : 0;
   const width = rows[headerIndex]?.length ?? 0;
   const equalWidthCount = rows.filter(row => row.length === width).length;

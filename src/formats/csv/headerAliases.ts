@@ -26,7 +26,7 @@ export const TARGETS_BY_ALIAS = indexAliases<SimpleTarget>([
   ],
   [
     'fullName',
-    'name fullname displayname contact contactname contactperson person customer customername clientname anzeigename nom nomcomplet nomaafficher nombrecompleto naam',
+    'name fullname displayname contact contactname contactperson person customer customername clientname yourname anzeigename nom nomcomplet nomaafficher nombrecompleto naam',
   ],
   [
     'company',
@@ -38,7 +38,7 @@ export const TARGETS_BY_ALIAS = indexAliases<SimpleTarget>([
   ],
   [
     'birthday',
-    'birthday birthdate dateofbirth dob bday born geburtstag geburtsdatum anniversaire datedenaissance cumpleanos fechadenacimiento compleanno datadinascita verjaardag geboortedatum datadenascimento',
+    'birthday birthdate dateofbirth dob bday born gebdatum geburtstag geburtsdatum anniversaire datedenaissance cumpleanos fechadenacimiento compleanno datadinascita verjaardag geboortedatum datadenascimento',
   ],
   ['birthYear', 'birthyear geburtsjahr'],
   ['birthMonth', 'birthmonth geburtsmonat'],
@@ -62,6 +62,13 @@ export const TARGETS_BY_ALIAS = indexAliases<SimpleTarget>([
   ],
 ]);
 
+/** What a club, school or event calls the person of a row, as in "Member" or "Player first name". */
+export const PERSON_WORDS = new Set(
+  'member player student pupil athlete participant attendee volunteer donor guest client employee mitglied membre adherent socio lid'.split(
+    ' ',
+  ),
+);
+
 /** Header words that name the label of a method. */
 export const LABELS_BY_WORD = indexAliases([
   [
@@ -83,7 +90,7 @@ export const LABELS_BY_WORD = indexAliases([
 export const PHONE_LABELS_BY_WORD = indexAliases([
   [
     'Mobile',
-    'mobile cell cellular cellphone mobilephone mobil mobiltelefon handy portable movil celular cellulare mobiel',
+    'mobile cell cellular cellphone mobilephone mobil mobilenumber mobileno mob mobiltelefon mobilnummer handynummer handy portable movil celular cellulare mobiel',
   ],
   ['Fax', 'fax telefax telecopie'],
   ['Pager', 'pager'],
@@ -110,7 +117,7 @@ export const METHOD_PARTS_BY_ALIAS = indexAliases<[MethodKind, MethodPart]>([
   ],
   [
     ['email', 'value'],
-    'email emails mail emailaddress emailaddresses mailaddress emailadresse emailadres adresseemail adressemessagerie adresseelectronique courriel correo correoelectronico direccioncorreoelectronico',
+    'email emails emailaddr mail emailaddress emailaddresses mailaddress emailadresse emailadres adresseemail adressemessagerie adresseelectronique courriel correo correoelectronico direccioncorreoelectronico',
   ],
   [
     ['url', 'value'],
@@ -119,7 +126,11 @@ export const METHOD_PARTS_BY_ALIAS = indexAliases<[MethodKind, MethodPart]>([
   [['address', 'value'], 'formatted addressformatted fulladdress'],
   [
     ['address', 'street'],
-    'address addr street streetaddress extendedaddress pobox apartment apt suite strasse adresse anschrift postfach rue direccion calle indirizzo via adres straat endereco',
+    'address addr street streetaddress streetname strassehausnr strassehausnummer extendedaddress pobox apartment apt suite strasse adresse anschrift postfach rue direccion calle indirizzo via adres straat endereco',
+  ],
+  [
+    ['address', 'houseNumber'],
+    'housenumber houseno streetnumber streetno hausnummer hausnr huisnummer huisnr',
   ],
   [
     ['address', 'city'],
@@ -127,7 +138,7 @@ export const METHOD_PARTS_BY_ALIAS = indexAliases<[MethodKind, MethodPart]>([
   ],
   [
     ['address', 'region'],
-    'state region province county stateprovince stateregion depregion bundesland bundeslandkanton provincia provincie',
+    'state region province prov county stateprovince stateregion depregion bundesland bundeslandkanton provincia provincie',
   ],
   [
     ['address', 'postcode'],

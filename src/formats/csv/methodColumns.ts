@@ -66,6 +66,7 @@ function readMethod(
 ): void {
   const method = createMethodContent(kind);
   method.label = label;
+  let streetSeparator = '';
   for (const { part, index } of parts) {
     const text = getText(part, index);
     if (text === '') {
@@ -76,8 +77,11 @@ function readMethod(
     } else if (part === 'label' && isGoogle && text[0] === '*') {
       method.preferred = true;
       method.label = text.slice(1).trim();
-    } else if (part === 'street' && method.street !== '') {
-      method.street += `\n${text}`;
+    } else if (part === 'street' || part === 'houseNumber') {
+      const isLeadingNumber = part === 'houseNumber' && method.street === '';
+      const isTrailingNumber = part === 'houseNumber' && !isLeadingNumber;
+      method.street += (isTrailingNumber ? ' ' : streetSeparator) + text;
+      streetSeparator = isLeadingNumber ? ' ' : '\n';
     } else {
       method[part] = text;
     }

@@ -5,6 +5,7 @@ import {
   LABELS_BY_WORD,
   METHOD_PARTS_BY_ALIAS,
   PARTS_BY_SUFFIX,
+  PERSON_WORDS,
   PHONE_LABELS_BY_WORD,
   TARGETS_BY_ALIAS,
 } from './headerAliases';
@@ -16,7 +17,8 @@ function splitHeader(header: string): string[] {
   return (
     foldText(header.replace(/([a-z])([A-Z])/g, '$1 $2'))
       .replace(/\be[\s_-]mail/, 'email')
-      .replace(/postal[\s_-]code/, 'postcode')
+      .replace(/postal([\s/]+zip)?[\s_-]?code/, 'postcode')
+      .replace(/^(zip[\s/]+postal|postal[\s/]+zip)$/, 'postcode')
       .replace(/(code|codigo)[\s_-]postal/, 'postcode')
       .replace(/home[\s_-]page/, 'homepage')
       .match(/[a-z]+|\d+|[\u00c0-\u1fff\u3040-\ud7ff]+/g) ?? []
@@ -57,9 +59,10 @@ function recognizeMethod(headerWords: string[]): MethodMapping | null {
   const isPhone = nameWords.length === 0 && !/^(|Car|Radio|Main)$/.test(device);
   const isCompoundPhone =
     /telefon$/.test(headerWords[0] ?? '') && device !== '';
-  const match = findMethodPart(
-    isPhone || isCompoundPhone ? ['phone'] : nameWords,
-  );
+  // In "Street number", the word "number" is no filler.
+  const match =
+    METHOD_PARTS_BY_ALIAS.get(headerWords.join('')) ??
+    findMethodPart(isPhone || isCompoundPhone ? ['phone'] : nameWords);
   if (!match) {
     return null;
   }
@@ -76,7 +79,8 @@ export function recognizeHeader(header: string): ColumnMapping | null {
   if (header.length > MAX_HEADER_LENGTH || header.includes('@')) {
     return null;
   }
-  const words = splitHeader(header);
+  const allWords = splitHeader(header);
+  const words = PERSON_WORDS.has(allWords[0]) ? allWords.slice(1) : allWords;
   const target = TARGETS_BY_ALIAS.get(words.join(''));
   return target ? { target } : recognizeMethod(words);
 }

@@ -5,7 +5,7 @@ import type { FieldDefinition } from '../records/ImportRecord';
 import type { ColumnMapping, MethodMapping } from './ColumnMapping';
 import type { CsvColumn } from './CsvColumn';
 import { isPhoneNumber } from './findLayout';
-import { LABELS_BY_WORD } from './headerAliases';
+import { LABELS_BY_WORD, PERSON_WORDS } from './headerAliases';
 import { parseFieldHeader } from './kithbookHeaders';
 import { getHeaderAlias, recognizeHeader } from './recognizeHeader';
 
@@ -24,12 +24,13 @@ const SINGLE_COLUMN_TARGETS = new Set([
 const FORM_OF_ADDRESS =
   /^(Mrs?|Ms|Miss|Mx|Dr|Prof|Rev|Sir|M|Mme|Herr|Frau)\.?$/i;
 
-/** Recognises a column by its values when its header is missing or only a label, such as "Home". */
-function recognizeSamples({ header, samples }: CsvColumn): Suggestion {
-  const label = /^Column \d+$/.test(header)
-    ? ''
-    : LABELS_BY_WORD.get(getHeaderAlias(header));
-  if (label === undefined || samples.length === 0) {
+const NAME_TARGETS = ['givenName', 'familyName', 'fullName'];
+/** Such a text is a number, a date or an amount, never a name. */
+const NO_LETTER = /^[^A-Za-z\u00c0-\u1fff\u3040-\uffff]*$/;
+
+/** Returns the mapping of a column whose `samples` are all e-mail addresses or all phone numbers. */
+function recognizeMethodSamples(samples: string[], label: string): Suggestion {
+  if (samples.length === 0) {
     return null;
   }
   const method = {
@@ -42,6 +43,28 @@ function recognizeSamples({ header, samples }: CsvColumn): Suggestion {
     return { ...method, kind: 'email' };
   }
   return samples.every(isPhoneNumber) ? { ...method, kind: 'phone' } : null;
+}
+
+/** Recognises a column by its values when its header is missing or only a label, such as "Home". */
+function recognizeSamples({ header, samples }: CsvColumn): Suggestion {
+  const label = /^Column \d+$/.test(header)
+    ? ''
+    : LABELS_BY_WORD.get(getHeaderAlias(header));
+  return label === undefined ? null : recognizeMethodSamples(samples, label);
+}
+
+/** Returns the mapping that the header of `column` names, unless its values contradict it. */
+function recognizeColumn({ header, samples }: CsvColumn): Suggestion {
+  const field = parseFieldHeader(header);
+  if (field) {
+    return { target: 'field', field, isCanonical: true };
+  }
+  // "Contact" is as often the way to reach a person as the person's name.
+  const method =
+    getHeaderAlias(header) === 'contact'
+      ? recognizeMethodSamples(samples, '')
+      : null;
+  return method ?? recognizeHeader(header);
 }
 
 /** Applies the meanings that depend on the values or on the other headers. */
@@ -81,6 +104,14 @@ function resolveAmbiguity(
     !targets.includes('givenName')
   ) {
     return { target: 'givenName' };
+  }
+  // Without a name column, "Member" or "Player" holds the name, unless it is a membership number.
+  if (
+    PERSON_WORDS.has(alias) &&
+    !NAME_TARGETS.some(target => targets.includes(target)) &&
+    samples.some(sample => !NO_LETTER.test(sample))
+  ) {
+    return { target: 'fullName' };
   }
   if (suggestion?.target === 'birthday' && targets.includes('birthMonth')) {
     return { target: 'birthDay' };
@@ -144,12 +175,7 @@ export function suggestMappings(
   columns: CsvColumn[],
   fields: FieldDefinition[],
 ): ColumnMapping[] {
-  const recognized = columns.map(({ header }): Suggestion => {
-    const field = parseFieldHeader(header);
-    return field
-      ? { target: 'field', field, isCanonical: true }
-      : recognizeHeader(header);
-  });
+  const recognized = columns.map(recognizeColumn);
   const targets = recognized.map(suggestion => suggestion?.target);
   const usedTargets = new Set<string>();
   const newFieldNames: string[] = [];

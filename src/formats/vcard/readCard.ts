@@ -149,6 +149,7 @@ export function readCard(card: Card): ImportRecord {
         readBirthday(contact, head, unescapeValue(value, isLegacy));
         break;
       case 'CATEGORIES':
+      case 'X-GROUP-MEMBERSHIP':
         for (const name of splitValue(value, ',', isLegacy)) {
           addGroupName(contact, name);
         }
