@@ -59,7 +59,10 @@ function isSameAddress(first: MethodContent, second: MethodContent): boolean {
 }
 
 /** A phone number equals itself with a country or area code in front. */
-function isSameMethod(first: MethodContent, second: MethodContent): boolean {
+export function isSameMethod(
+  first: MethodContent,
+  second: MethodContent,
+): boolean {
   if (first.kind !== second.kind) {
     return false;
   }

@@ -9,6 +9,7 @@ import {
   ValueConventions,
 } from '../../domain/parseCustomValue';
 import { DateOrder, parseDate } from '../../domain/parseDate';
+import { joinParts } from '../../domain/text';
 import type { ColumnMapping } from '../../formats/csv/ColumnMapping';
 import type { CsvColumn } from '../../formats/csv/CsvColumn';
 import { BIRTHDAY_FIELD } from '../../formats/records/addValues';
@@ -25,6 +26,9 @@ const DATE_ORDER_OPTIONS: {
   { value: 'dmy', label: 'Day first', detail: '31/12/1990' },
   { value: 'ymd', label: 'Year first', detail: '90/12/31' },
 ];
+
+const TYPE_HINT =
+  'Make a field Yes/no, Number or Date to search and sort by its value.';
 
 interface MappingSectionsProps {
   columns: CsvColumn[];
@@ -88,6 +92,23 @@ export function MappingSections({
   );
   const exampleDate = example && parseDate(example, conventions);
 
+  const hasTextField = filledColumns.some(
+    ({ mapping }) => getConvertedField(mapping)?.type === 'text',
+  );
+  const emptyText = formatCount(
+    emptyCount,
+    locale,
+    'empty column is',
+    'empty columns are',
+  );
+  const footer = joinParts(
+    [
+      hasTextField ? TYPE_HINT : '',
+      emptyCount > 0 ? `${emptyText} not shown.` : '',
+    ],
+    ' ',
+  );
+
   function changeMapping(changedIndex: number, changedMapping: ColumnMapping) {
     onChange({
       mappings: mappings.map((mapping, index) =>
@@ -98,19 +119,7 @@ export function MappingSections({
 
   return (
     <>
-      <Section
-        title="Columns"
-        footer={
-          emptyCount > 0
-            ? `${formatCount(
-                emptyCount,
-                locale,
-                'empty column is',
-                'empty columns are',
-              )} not shown.`
-            : undefined
-        }
-      >
+      <Section title="Columns" footer={footer || undefined}>
         {filledColumns.map(({ column, index, mapping }) => (
           <ColumnRow
             key={index}

@@ -1,4 +1,6 @@
 import isEqual from 'lodash/isEqual';
+import lowerCase from 'lodash/lowerCase';
+import upperFirst from 'lodash/upperFirst';
 import { getFieldTypeIcon } from '../../components/fields/getFieldIcon';
 import type { IconName } from '../../components/ui';
 import {
@@ -50,6 +52,7 @@ const SIMPLE_TARGETS: Record<SimpleTarget, [string, IconName]> = {
 
 const ADDRESS_PARTS = [
   'street',
+  'houseNumber',
   'city',
   'region',
   'postcode',
@@ -64,7 +67,7 @@ function getMethodName({ kind, part }: MethodMapping): string {
   }
   return part === 'value'
     ? METHOD_KIND_NAMES[kind]
-    : part[0].toUpperCase() + part.slice(1);
+    : upperFirst(lowerCase(part));
 }
 
 function findExistingField(

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useToast } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { UserError } from '../../domain/errors';
-import { getDateOrder } from '../../domain/parseDate';
 import { reportProgress, TaskControl } from '../../domain/progress';
+import { suggestDateOrder } from '../../formats/csv/suggestDateOrder';
 import { suggestMappings } from '../../formats/csv/suggestMappings';
 import { useTask } from '../../hooks/useTask';
 import type { PickedFile } from '../../platform/DocumentPicker';
@@ -89,14 +89,12 @@ export function useImportFlow(listId: string | undefined) {
     const fields = listId
       ? await getCustomFields(services.database, listId)
       : [];
+    const columns = preview.format === 'csv' ? preview.columns : [];
     const settings = {
-      dateOrder: getDateOrder(locale.languageTag),
+      dateOrder: suggestDateOrder(columns, locale.languageTag),
       shouldSkipIdentical: true,
       ...(step.name === 'preview' ? step.settings : {}),
-      mappings:
-        preview.format === 'csv'
-          ? suggestMappings(preview.columns, fields)
-          : [],
+      mappings: suggestMappings(columns, fields),
     };
     return { name: 'preview', preview, settings };
   }
@@ -164,7 +162,7 @@ export function useImportFlow(listId: string | undefined) {
           summary: await importDeviceContacts(
             services,
             contacts,
-            listId,
+            { listId, isPartial: deviceContacts.isPickerRestricted },
             control,
           ),
           sourceName: DEVICE_SOURCE_NAME,
@@ -177,6 +175,11 @@ export function useImportFlow(listId: string | undefined) {
   }
 
   async function importAllContacts(): Promise<void> {
+    // The summary of a pick offers this import, which then fills the list that the pick created.
+    const targetListId =
+      listId ??
+      (step.name === 'summary' ? step.summary.listId : null) ??
+      undefined;
     const access = await deviceContacts.requestAccess();
     if (access === 'denied') {
       setStep({ name: 'denied' });
@@ -191,7 +194,7 @@ export function useImportFlow(listId: string | undefined) {
         summary: await importDeviceContacts(
           services,
           contacts,
-          listId,
+          { listId: targetListId },
           control,
         ),
         sourceName: DEVICE_SOURCE_NAME,

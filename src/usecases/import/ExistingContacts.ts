@@ -7,6 +7,7 @@ import {
   getAllContactIds,
   getContacts,
 } from '../../repositories/ContactRepository';
+import { getFullSystemId } from './partialContacts';
 
 const BATCH_SIZE = 250;
 
@@ -35,7 +36,9 @@ function createFingerprint(contact: ContactContent): string {
 /** The contacts that a list had before an import, without the deleted ones. */
 export class ExistingContacts {
   count = 0;
-  private readonly systemContactIds = new Set<string | null>();
+  private readonly systemContactIds = new Set<string>();
+  /** The ids of the contacts from the restricted picker, by full system id. */
+  private readonly partialContactIds = new Map<string, string>();
   private readonly byFingerprint = new Map<
     string,
     Pick<Contact, 'groupIds' | 'photoRef'>[]
@@ -60,8 +63,16 @@ export class ExistingContacts {
 
   hasSystemContact(systemContactId: string | null): boolean {
     return (
-      systemContactId !== null && this.systemContactIds.has(systemContactId)
+      systemContactId !== null &&
+      this.systemContactIds.has(getFullSystemId(systemContactId))
     );
+  }
+
+  /** Returns the id of the contact that the restricted picker added for this person, if any. */
+  findPartialContactId(systemContactId: string | null): string | undefined {
+    return systemContactId === null
+      ? undefined
+      : this.partialContactIds.get(getFullSystemId(systemContactId));
   }
 
   /** Returns whether skipping `content` loses nothing: an equal contact has all of its groups, and a photo if it has one. */
@@ -83,6 +94,12 @@ export class ExistingContacts {
     matches.push({ groupIds: contact.groupIds, photoRef: contact.photoRef });
     this.byFingerprint.set(fingerprint, matches);
     this.count += 1;
-    this.systemContactIds.add(contact.systemContactId);
+    if (contact.systemContactId !== null) {
+      const fullSystemId = getFullSystemId(contact.systemContactId);
+      this.systemContactIds.add(fullSystemId);
+      if (fullSystemId !== contact.systemContactId) {
+        this.partialContactIds.set(fullSystemId, contact.id);
+      }
+    }
   }
 }

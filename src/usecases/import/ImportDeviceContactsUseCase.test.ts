@@ -19,7 +19,7 @@ function importContacts(...values: Partial<DeviceContact>[]) {
     givenName: 'Ada',
     ...value,
   }));
-  return importDeviceContacts(list.services, contacts, list.listId);
+  return importDeviceContacts(list.services, contacts, { listId: list.listId });
 }
 
 async function importContact(values: Partial<DeviceContact>) {
@@ -83,5 +83,72 @@ test('an unreadable photo is reported, and the contact is added', async () => {
   ).toMatchObject({
     addedCount: 1,
     reportedValues: [{ problem: 'unreadablePhoto' }],
+  });
+});
+
+describe('a contact from the restricted picker', () => {
+  const createPhone = (value: string) =>
+    createMethodContent('phone', { value });
+  const FULL_CONTACT = {
+    givenName: 'Ada',
+    familyName: 'van Reed',
+    company: 'Acme',
+    methods: [createPhone('555 0100'), createPhone('555 0101')],
+  };
+  let contactId: string;
+
+  function pickContact(phone: string) {
+    const contact = {
+      ...createEmptyDeviceContact('1'),
+      givenName: 'Ada van',
+      familyName: 'Reed',
+      methods: [createPhone(phone)],
+    };
+    return importDeviceContacts(list.services, [contact], {
+      listId: list.listId,
+      isPartial: true,
+    });
+  }
+
+  function editCompany(company: string) {
+    return list.services.records.write([
+      { type: 'contact', id: contactId, patch: { company } },
+    ]);
+  }
+
+  beforeEach(async () => {
+    [contactId] = (await pickContact('5550101')).receipt.contactIds;
+  });
+
+  test('is completed by a full import', async () => {
+    const summary = await importContacts(FULL_CONTACT);
+    expect(summary.skippedRecords).toMatchObject([{ reason: 'completed' }]);
+    expect(await list.getViewContacts({})).toMatchObject([
+      {
+        ...FULL_CONTACT,
+        methods: [{ value: '5550101' }, { value: '555 0100' }],
+      },
+    ]);
+  });
+
+  test('keeps what the user entered', async () => {
+    await editCompany('Birch');
+    await importContacts(FULL_CONTACT);
+    expect(await list.getViewContacts({})).toMatchObject([
+      { company: 'Birch' },
+    ]);
+  });
+
+  test('is completed only once', async () => {
+    await importContacts(FULL_CONTACT);
+    await editCompany('');
+    await importContacts(FULL_CONTACT);
+    expect(await list.getViewContacts({})).toMatchObject([{ company: '' }]);
+  });
+
+  test('is skipped when it is picked again', async () => {
+    expect((await pickContact('5550101')).skippedRecords).toMatchObject([
+      { reason: 'alreadyImported' },
+    ]);
   });
 });

@@ -16,13 +16,21 @@ import { unwrapAppleLabel } from '../../formats/vcard/methodLabels';
 import type { DeviceContact } from '../../platform/DeviceContacts';
 import type { Services } from '../../services/Services';
 import type { ImportSummary } from './ImportSummary';
+import { PARTIAL_SUFFIX } from './partialContacts';
 import { ImportSource, runImport } from './runImport';
 
 const BATCH_SIZE = 200;
 
+export interface DeviceImportOptions {
+  /** Without it, the import creates a list. */
+  listId?: string;
+  /** True for the contacts of the restricted picker. */
+  isPartial?: boolean;
+}
+
 function readDeviceContact(
   source: DeviceContact,
-  deviceId: string,
+  systemContactId: string,
 ): ImportedContact {
   const contact = createImportedContact();
   contact.givenName = source.givenName.trim();
@@ -32,7 +40,7 @@ function readDeviceContact(
   contact.title = source.title.trim();
   contact.notes.push(normalizeLineEndings(source.note).trim());
   contact.photo = source.photoSource ? { source: source.photoSource } : null;
-  contact.systemContactId = `${deviceId}:${source.id}`;
+  contact.systemContactId = systemContactId;
   addDetail(contact, 'Name prefix', source.namePrefix);
   addDetail(contact, 'Name suffix', source.nameSuffix);
   addDetail(contact, 'Department', source.department);
@@ -53,13 +61,14 @@ function readDeviceContact(
   return contact;
 }
 
-/** Imports `contacts`, except those that the list already has from this device. Without `listId` it creates a list. */
+/** Imports `contacts`, except those that the list already has from this device. */
 export function importDeviceContacts(
   services: Services,
   contacts: DeviceContact[],
-  listId: string | undefined,
+  { listId, isPartial }: DeviceImportOptions,
   control: TaskControl = {},
 ): Promise<ImportSummary> {
+  const idSuffix = isPartial ? PARTIAL_SUFFIX : '';
   const source: ImportSource = {
     name: 'My contacts',
     recordCount: contacts.length,
@@ -70,7 +79,10 @@ export function importDeviceContacts(
       for (const batch of chunk(contacts, BATCH_SIZE)) {
         await onRecords(
           batch.map(contact => ({
-            record: readDeviceContact(contact, services.deviceId),
+            record: readDeviceContact(
+              contact,
+              `${services.deviceId}:${contact.id}${idSuffix}`,
+            ),
             location: '',
           })),
         );

@@ -6,6 +6,7 @@ import { LIMITS } from '../../domain/limits';
 import { CancelledError, TaskControl } from '../../domain/progress';
 import type { ColumnMapping } from '../../formats/csv/ColumnMapping';
 import { suggestMappings } from '../../formats/csv/suggestMappings';
+import { getColumnSettings } from '../../repositories/LayoutRepository';
 import { getListSummaries } from '../../repositories/ListRepository';
 import { deleteContacts } from '../contacts/DeleteContactsUseCase';
 import { importCsv } from './ImportFileUseCase';
@@ -81,6 +82,18 @@ describe('lists', () => {
       { name: 'Choir', contactCount: 1 },
       { name: 'Choir 2', contactCount: 2 },
     ]);
+  });
+
+  test('a new list without companies shows a typed field beside the name', async () => {
+    const { database } = list.services;
+    const { listId, receipt } = await importText('Name,Paid\nAda Reed,x', {
+      listId: undefined,
+      mapping: createFieldMapping('bool'),
+    });
+    const settings = await getColumnSettings(database, listId ?? '', 'phone');
+    expect(
+      settings.filter(setting => setting.visible).slice(0, 2),
+    ).toMatchObject([{ fieldKey: 'name' }, { fieldKey: receipt.fieldIds[0] }]);
   });
 
   test('no list is created when nothing is added', async () => {

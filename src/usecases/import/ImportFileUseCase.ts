@@ -69,6 +69,10 @@ export function importCsv(
         (target === 'birthday' || target === 'birthYear') &&
         columns[index].samples.length > 0,
     ),
+    lacksCompany: !mappings.some(
+      ({ target }, index) =>
+        target === 'company' && columns[index].samples.length > 0,
+    ),
     readRecords: onRecords =>
       parseFile(
         services.adapters.files,

@@ -111,7 +111,9 @@ export class ImportJob {
     if (!hasRequiredName(record)) {
       return 'noName';
     }
-    if (existingContacts.hasSystemContact(record.systemContactId)) {
+    const { systemContactId } = record;
+    const partialId = existingContacts.findPartialContactId(systemContactId);
+    if (!partialId && existingContacts.hasSystemContact(systemContactId)) {
       return 'alreadyImported';
     }
     const photoRef =
@@ -121,6 +123,11 @@ export class ImportJob {
     const sizeProblem = findSizeProblem(content);
     if (sizeProblem !== null) {
       return sizeProblem;
+    }
+    if (partialId) {
+      const { writer } = this.options;
+      const isChanged = await writer.completeContact(partialId, content);
+      return isChanged ? 'completed' : 'alreadyImported';
     }
     if (
       shouldSkipIdentical &&

@@ -11,7 +11,8 @@ export type SkipReason =
   | 'tooLarge'
   | 'notesTooLong'
   | 'identical'
-  | 'alreadyImported';
+  | 'alreadyImported'
+  | 'completed';
 
 export const SKIP_MESSAGES: Record<SkipReason, string> = {
   noName: 'No name or company',
@@ -23,6 +24,7 @@ export const SKIP_MESSAGES: Record<SkipReason, string> = {
   )} characters`,
   identical: 'Identical to a contact in this list',
   alreadyImported: 'Already imported from this device',
+  completed: 'Picked earlier, and now updated with the missing details',
 };
 
 export const PROBLEM_MESSAGES: Record<ValueProblem, string> = {

@@ -4,17 +4,23 @@ import type { RecordWrite } from '../../domain/record';
 import { createMembershipWrite } from '../../domain/recordWrites';
 import { DEFAULT_SORT_LEVELS } from '../../domain/view';
 import type { ImportedGroup } from '../../formats/records/ImportRecord';
-import { getContacts } from '../../repositories/ContactRepository';
+import { getContact, getContacts } from '../../repositories/ContactRepository';
 import type { Services } from '../../services/Services';
 import { writeNewContacts } from '../contacts/AddContactsUseCase';
 import type { ImportSchema } from './ImportSchema';
 import type { ImportReceipt } from './ImportSummary';
+import { createCompletionWrites } from './partialContacts';
 
 const MEMBERSHIP_BATCH_SIZE = 1000;
 
 export interface PendingContact {
   content: ContactContent;
   uid: string;
+}
+
+export interface NewList {
+  name: string;
+  layoutWrites: RecordWrite[];
 }
 
 /** Commits an import in small transactions. Each holds whole contacts with the list, fields and groups that they need. */
@@ -24,11 +30,11 @@ export class ImportWriter {
   private readonly indexesByUid = new Map<string, number[]>();
   private lastBatchIds: string[] = [];
 
-  /** `newListName` is null when the list exists. */
+  /** `newList` is null when the list exists. */
   constructor(
     private readonly services: Services,
     private readonly schema: ImportSchema,
-    private readonly newListName: string | null,
+    private readonly newList: NewList | null,
   ) {}
 
   async writeContacts(contacts: PendingContact[]): Promise<void> {
@@ -62,6 +68,22 @@ export class ImportWriter {
     });
   }
 
+  /** Adds what only `content` has to a contact from the restricted picker. Returns whether that changed a record. */
+  async completeContact(
+    contactId: string,
+    content: ContactContent,
+  ): Promise<boolean> {
+    const { records, createId } = this.services;
+    const changes = await records.runTransaction(async transaction => {
+      const contact = await getContact(transaction, contactId);
+      await transaction.write([
+        ...this.schema.takeWrites(),
+        ...(contact ? createCompletionWrites(contact, content, createId) : []),
+      ]);
+    });
+    return changes.length > 0;
+  }
+
   /** Creates the group of a group card. Call it last, because a card can precede its members. */
   async writeGroup({ name, memberUids }: ImportedGroup): Promise<void> {
     if (name === '' || this.contactIds.length === 0) {
@@ -91,7 +113,7 @@ export class ImportWriter {
       this.lastBatchIds,
     );
     return {
-      isNewList: this.newListName !== null,
+      isNewList: this.newList !== null,
       contactIds: this.contactIds,
       linkCounts: this.linkCounts,
       lastUpdatedAt: Math.max(
@@ -104,15 +126,18 @@ export class ImportWriter {
   }
 
   private createListWrites(): RecordWrite[] {
-    if (this.newListName === null || this.contactIds.length > 0) {
+    if (this.newList === null || this.contactIds.length > 0) {
       return [];
     }
     const payload = {
-      name: this.newListName,
+      name: this.newList.name,
       createdAt: this.services.adapters.clock.now(),
       sortLevels: DEFAULT_SORT_LEVELS,
       deletedAt: null,
     };
-    return [{ type: 'contact_list', id: this.schema.listId, payload }];
+    return [
+      { type: 'contact_list', id: this.schema.listId, payload },
+      ...this.newList.layoutWrites,
+    ];
   }
 }

@@ -2,11 +2,13 @@ import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 import type { RecordTransaction } from '../../database/RecordTransaction';
 import type { Contact } from '../../domain/contact';
+import { WIDTH_CLASSES } from '../../domain/layout';
 import { reportProgress, TaskControl } from '../../domain/progress';
 import type { RecordWrite } from '../../domain/record';
 import {
   createMarkWrite,
   createMembershipWrite,
+  getLayoutId,
 } from '../../domain/recordWrites';
 import { getContacts } from '../../repositories/ContactRepository';
 import {
@@ -42,7 +44,20 @@ function createRemovalWrites({
   ];
 }
 
-/** Removes the groups, fields and list that the import created and nothing uses.  */
+function createListRemovalWrites(listId: string): RecordWrite[] {
+  return [
+    { type: 'contact_list', id: listId, payload: null },
+    ...WIDTH_CLASSES.map(
+      (widthClass): RecordWrite => ({
+        type: 'list_layout',
+        id: getLayoutId(listId, widthClass),
+        payload: null,
+      }),
+    ),
+  ];
+}
+
+/** Removes the groups, fields and list that the import created and nothing uses. */
 async function removeUnusedSchema(
   transaction: RecordTransaction,
   listId: string,
@@ -61,9 +76,7 @@ async function removeUnusedSchema(
     ...fieldIds.map(
       id => ({ type: 'custom_field', id, payload: null } as const),
     ),
-    ...(isListRemoved
-      ? [{ type: 'contact_list', id: listId, payload: null } as const]
-      : []),
+    ...(isListRemoved ? createListRemovalWrites(listId) : []),
   ]);
 }
 

@@ -1,7 +1,7 @@
+import uniq from 'lodash/uniq';
 import { hasRequiredName } from '../../domain/contact';
 import { UserError } from '../../domain/errors';
 import { LIMITS } from '../../domain/limits';
-
 import { createValueConventions } from '../../domain/parseCustomValue';
 import type { DateOrder } from '../../domain/parseDate';
 import { reportProgress, TaskControl } from '../../domain/progress';
@@ -12,11 +12,12 @@ import type { Services } from '../../services/Services';
 import { requireListCapacity } from '../contacts/AddContactsUseCase';
 import { createUniqueListName } from '../lists/createUniqueListName';
 import { ContactConverter } from './ContactConverter';
+import { createLayoutWrites } from './createLayoutWrites';
 import { ExistingContacts } from './ExistingContacts';
 import { ImportJob, SourceRecord } from './ImportJob';
 import { ImportSchema } from './ImportSchema';
 import type { ImportSummary } from './ImportSummary';
-import { ImportWriter } from './ImportWriter';
+import { ImportWriter, NewList } from './ImportWriter';
 
 export interface ImportOptions {
   /** Without it, the import creates a list. */
@@ -33,6 +34,8 @@ export interface ImportSource {
   /** The fields that the source defines, in order. */
   fields: FieldDefinition[];
   hasBirthdays: boolean;
+  /** True when no record can have a company, as in a spreadsheet without that column. */
+  lacksCompany?: boolean;
   hasUndecodableText: boolean;
   readRecords(
     onRecords: (records: SourceRecord[]) => Promise<void>,
@@ -67,6 +70,21 @@ async function prepareSchema(
     createSchema([...source.fields, BIRTHDAY_FIELD]);
   }
   return createSchema(source.fields);
+}
+
+async function prepareNewList(
+  { database }: Services,
+  source: ImportSource,
+  schema: ImportSchema,
+): Promise<NewList> {
+  const name = source.name.trim() || 'Imported contacts';
+  const fields = source.fields.map(field => schema.resolveField(field));
+  return {
+    name: await createUniqueListName(database, name),
+    layoutWrites: source.lacksCompany
+      ? createLayoutWrites(schema.listId, uniq(fields))
+      : [],
+  };
 }
 
 function createConverter(
@@ -152,10 +170,7 @@ export async function runImport(
     services,
     schema,
     listId === undefined
-      ? await createUniqueListName(
-          database,
-          source.name.trim() || 'Imported contacts',
-        )
+      ? await prepareNewList(services, source, schema)
       : null,
   );
   const job = new ImportJob({
