@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
+  AUSTIN_ADDRESS,
   createLabelContact,
   VARIED_CONTACTS,
 } from '../dev/testing/labels/labelContacts';
@@ -72,6 +73,55 @@ test('Acceptance 6: labels from the view', async ({ page }) => {
     },
   ]);
 });
+
+for (const widthClass of ['phone', 'desktop'] as const) {
+  test.describe(widthClass, () => {
+    test.use({ widthClass });
+
+    test('holiday labels continue a partly used sheet', async ({ page }) => {
+      await addContacts(page, await createList(page), [
+        createLabelContact('Priya Anand'),
+        createLabelContact('Raj Anand', {
+          ...AUSTIN_ADDRESS,
+          street: '47 Alder St.',
+        }),
+        createLabelContact('Ann Moss', {
+          street: 'Rose Cottage, 14 Mill Lane, Fakenham, NR21 0AA',
+          country: 'GB',
+        }),
+      ]);
+      await runTableAction(page, 'Labels');
+      await getLabelPosition(page, 30).click();
+      if (widthClass === 'phone') {
+        await page.getByRole('button', { name: 'Name and address' }).click();
+      }
+      await page.getByText('One label per household').click();
+      if (widthClass === 'phone') {
+        await pressButton(page, 'Done');
+      }
+      await generatePdf(page);
+      const { content } = await captureDownload(page, () =>
+        pressButton(page, 'Print'),
+      );
+      await pressButton(page, 'Yes, they printed');
+
+      await expect(page.getByText('Next time starts at label 2')).toBeVisible();
+      expect(
+        readPdf(content).map(sheet => groupTextsByPosition(sheet, 30)),
+      ).toEqual([
+        { 30: ['Priya and Raj Anand', '47 Alder Street', 'Austin, TX 78701'] },
+        {
+          1: [
+            'Ann Moss',
+            'Rose Cottage',
+            '14 Mill Lane, Fakenham, NR21 0AA',
+            'United Kingdom',
+          ],
+        },
+      ]);
+    });
+  });
+}
 
 test('a skipped contact opens in the editor and then gets a label', async ({
   page,

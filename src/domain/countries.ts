@@ -40,6 +40,15 @@ const INFORMAL_NAMES: NamesByCode = {
   RU: ['Россия', 'РФ'],
 };
 
+/** The countries whose shortest English name is ambiguous or names only a part. */
+const POSTAL_NAMES: Partial<Record<string, string>> = {
+  CD: 'Democratic Republic of the Congo',
+  CG: 'Republic of the Congo',
+  GB: 'United Kingdom',
+};
+
+const CJK = /[\u2e80-\ud7ff]/;
+
 // prettier-ignore
 const LANGUAGES = [en, de, fr, es, it, pt, nl, pl, sv, da, nb, fi, cs, el, ru, uk, vi, tr, ja, zh, ko];
 
@@ -76,12 +85,15 @@ export function findCountryCode(text: string): string | null {
   return null;
 }
 
-/** Returns `text` as typed, except that a two-letter code, which postal services reject, becomes the English name. */
+/**
+ * Returns `text` as typed, or the English name for a two-letter code, which postal services reject,
+ * and for a Chinese, Japanese or Korean name, which the font lacks.
+ */
 export function formatCountryName(text: string, code: string | null): string {
-  if (text.toUpperCase() !== code) {
+  if (code === null || (text.toUpperCase() !== code && !CJK.test(text))) {
     return text;
   }
   const names = [(en.countries as NamesByCode)[code] ?? []].flat();
   const fullNames = names.filter(name => /[a-z]/.test(name));
-  return minBy(fullNames, name => name.length) ?? text;
+  return POSTAL_NAMES[code] ?? minBy(fullNames, name => name.length) ?? text;
 }

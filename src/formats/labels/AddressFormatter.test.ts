@@ -69,6 +69,25 @@ test('an address without a country keeps its region', () => {
   ]);
 });
 
+test('an address without a postcode keeps its region', () => {
+  expect(
+    formatLines({ city: 'Portree', region: 'Isle of Skye', country: 'UK' }),
+  ).toEqual(['Portree Isle of Skye']);
+});
+
+test('a region that repeats the city leaves the order of the home country', () => {
+  const address = { city: 'Berlin', region: 'Berlin', postcode: '10115' };
+  expect(formatLines(address, 'abroad', 'DE')).toEqual(['10115 Berlin']);
+});
+
+test('a long address in the street field breaks at its commas', () => {
+  expect(
+    formatLines({
+      street: '2200 Baker Street, Apartment 4B, Springfield, MA 01101',
+    }),
+  ).toEqual(['2200 Baker Street, Apartment 4B', 'Springfield, MA 01101']);
+});
+
 test('a postcode that has its country prefix gets no second one', () => {
   expect(
     formatLines({ city: 'Zürich', postcode: 'CH-8001', country: 'Schweiz' }),
@@ -88,6 +107,9 @@ test.each([
   ['abroad', 'DE', 'U.S.A.', ['U.S.A.']],
   ['abroad', 'US', 'Atlantis', ['Atlantis']],
   ['abroad', 'US', 'de', ['Germany']],
+  ['abroad', 'US', 'GB', ['United Kingdom']],
+  ['abroad', 'US', 'CD', ['Democratic Republic of the Congo']],
+  ['abroad', 'US', '日本', ['Japan']],
   ['always', 'US', 'USA', ['USA']],
   ['always', 'US', '', []],
   ['never', 'US', 'France', []],

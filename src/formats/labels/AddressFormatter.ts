@@ -2,9 +2,9 @@ import { formatAddress } from 'localized-address-format';
 import memoize from 'lodash/memoize';
 import { findCountryCode, formatCountryName } from '../../domain/countries';
 import type { MethodContent } from '../../domain/method';
-import { foldText } from '../../domain/text';
+import { createHouseholdKey } from './householdKey';
 import type { LabelFormat } from './labelSettings';
-import { cleanText, LabelLine, splitLines } from './labelText';
+import { cleanText, LabelLine, splitLines, wrapAtCommas } from './labelText';
 
 /** An address whose parts are cleaned. */
 export interface PostalAddress {
@@ -26,6 +26,8 @@ const COMPLETE_FORMAT = ['{street}', '{city} {region} {postcode}'];
 const JAPAN_FORMAT = ['{street}, {city}', '{region} {postcode}'];
 
 const MAX_STATE_CODE_LENGTH = 3;
+/** About this many characters fit the smallest label at its largest font size. */
+const MAX_LINE_LENGTH = 34;
 
 /** Numeric, British and Canadian postcodes. */
 const POSTCODES =
@@ -37,9 +39,13 @@ export function readAddress(method: MethodContent): PostalAddress | null {
   const city = cleanText(method.city);
   const region = cleanText(method.region);
   const postcode = cleanText(method.postcode);
-  return streetLines.length > 0 || city || region || postcode
+  const hasLocality = city !== '' || region !== '' || postcode !== '';
+  return streetLines.length > 0 || hasLocality
     ? {
-        streetLines,
+        // A spreadsheet's single address column puts the whole address on one street line.
+        streetLines: hasLocality
+          ? streetLines
+          : streetLines.flatMap(line => wrapAtCommas(line, MAX_LINE_LENGTH)),
         city,
         region,
         postcode,
@@ -139,8 +145,11 @@ export class AddressFormatter {
   formatLines(address: PostalAddress): LabelLine[] {
     const { streetLines, city, region, postcode, country } = address;
     const countryCode = this.getCountryCode(country);
-    // Only a country that the user named may drop the region, and only beside a city.
-    const needsRegion = region !== '' && (country === '' || city === '');
+    // Only a country that the user named may drop the region, and only beside a city and a postcode.
+    const needsRegion =
+      region !== '' &&
+      region !== city &&
+      (country === '' || city === '' || postcode === '');
     const street = streetLines[streetLines.length - 1] ?? '';
     const values = { street, city, region, postcode };
     const lines: LabelLine[] = [];
@@ -170,22 +179,12 @@ export class AddressFormatter {
     return lines;
   }
 
-  /** Returns a key that is equal for addresses that differ only in case, accents and punctuation. Null without a street. */
+  /** Returns a key that is equal for two spellings of one address. Null without a street. */
   createHouseholdKey(address: PostalAddress): string | null {
-    const { streetLines, city, region, postcode, country } = address;
-    if (streetLines.length === 0) {
-      return null;
-    }
-    const parts = [
-      streetLines.join(' '),
-      city,
-      // A postcode implies the region, which has several spellings.
-      postcode.replace(/ /g, '') || region,
-      this.getCountryCode(country) ?? country,
-    ];
-    return foldText(parts.join('\n').replace(/[ .,]+/g, ' ')).replace(
-      / \n/g,
-      '\n',
-    );
+    const { country } = address;
+    return createHouseholdKey({
+      ...address,
+      country: this.getCountryCode(country) ?? country,
+    });
   }
 }

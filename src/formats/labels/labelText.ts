@@ -33,6 +33,21 @@ export function splitLines(text: string): string[] {
     .filter(Boolean);
 }
 
+/** Breaks `text` at commas into lines of up to `maxLength`. It fills the last line first, so a city stays with its postcode. */
+export function wrapAtCommas(text: string, maxLength: number): string[] {
+  const [lastPart, ...parts] = text.split(', ').reverse();
+  const lines = [lastPart];
+  for (const part of parts) {
+    const joinedLine = `${part}, ${lines[lines.length - 1]}`;
+    if (joinedLine.length <= maxLength) {
+      lines[lines.length - 1] = joinedLine;
+    } else {
+      lines.push(part);
+    }
+  }
+  return lines.reverse();
+}
+
 /** Greek capitals carry no stress accent, which `toUpperCase` keeps. */
 export function convertToCapitals(text: string): string {
   const capitals = text.toUpperCase();

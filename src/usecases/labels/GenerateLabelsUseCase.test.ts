@@ -68,7 +68,7 @@ test('label-addresses.vcf gives six complete labels, one skipped contact and one
 
   expect(Object.values(groupTextsByPosition(page, 30))).toEqual([
     ['Barnaby Ives', '40 Quarry Road', 'Barre, VT 05641'],
-    ['Sora Kakuu', '□□1-2-3, □□□□', '□□□ 100-0001', '□□'],
+    ['Sora Kakuu', '□□1-2-3, □□□□', '□□□ 100-0001', 'Japan'],
     ['Vesper Loam', 'PO Box 88', 'Dover, NH 03821'],
     ['Otis Penhallow', '19 Cinder Lane', 'Apt 4', 'Salem, MA 01970'],
     ['Caius Thorne', '6 Gorse Close', 'Leeds', 'LS1 4AB'],

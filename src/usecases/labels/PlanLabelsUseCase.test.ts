@@ -78,7 +78,7 @@ test('a truncated contact is listed with the line as it prints', async () => {
 });
 
 test('truncation keeps a postcode that is in the street field', async () => {
-  const street = `40 Quarry Road, ${'Upper '.repeat(20)}Barre, VT 05641`;
+  const street = `40 Quarry Road ${'Upper '.repeat(20)}Barre VT 05641`;
   const { lines } = await planContacts([
     createLabelContact('Barnaby Ives', { street }),
   ]);
@@ -141,6 +141,18 @@ describe('one label per household', () => {
       ]),
     ).toEqual(['Priya and Raj Anand']);
   });
+
+  test.each([{ street: '47 Alder St.' }, { postcode: '78701-1234' }])(
+    'merges an address with %j',
+    async variation => {
+      expect(
+        await planNames([
+          createLabelContact('Priya Anand'),
+          createLabelContact('Raj Anand', { ...AUSTIN_ADDRESS, ...variation }),
+        ]),
+      ).toEqual(['Priya and Raj Anand']);
+    },
+  );
 
   test('keeps two apartments apart', async () => {
     const contacts = ['Priya', 'Raj'].map((name, index) =>
