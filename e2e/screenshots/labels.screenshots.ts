@@ -34,7 +34,7 @@ describeEachWidth(widthClass => {
     await navigateTo(page, 'Labels', { listId: await loadSampleList(page) });
     await getLabelPosition(page, 4).click();
     await captureScreen(page, 'labels-preview');
-    if (widthClass === 'phone') {
+    if (widthClass !== 'desktop') {
       await captureSheet(page, 'Name and address', 'format');
     }
     await captureSheet(page, 'Printer alignment', 'alignment');

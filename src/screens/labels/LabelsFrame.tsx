@@ -1,18 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import clamp from 'lodash/clamp';
 import { Screen, type HeaderProps } from '../../components/ui';
-import { PAGE_HEIGHT, PAGE_WIDTH } from '../../formats/labels/sheetLayouts';
 import { createThemedStyles, useTheme } from '../../theme';
 
 const OPTIONS_WIDTH = 372;
-/** On a phone the paper takes this part of the window's height, which leaves the first rows below it in view. */
+/** In one column the paper takes this part of the window's height, which leaves the first rows below it in view. */
 const PREVIEW_HEIGHT_FRACTION = 0.46;
+/** In a tall window the paper takes all but this height. */
+const CONTROLS_HEIGHT = 560;
 const MIN_PREVIEW_HEIGHT = 330;
-const MAX_PREVIEW_HEIGHT = 480;
-/** The caption and the pager, less the height that the pane's side padding takes from the paper. */
-const PREVIEW_CONTROLS_HEIGHT = 44;
+const MAX_PREVIEW_HEIGHT = 720;
 
 interface LabelsFrameProps {
   header: HeaderProps;
@@ -23,7 +22,7 @@ interface LabelsFrameProps {
   renderPreview(height?: number): ReactNode;
 }
 
-/** One scrolling column on a phone; the options beside a large preview in a wide window. */
+/** One scrolling column on a phone or an upright tablet; the options beside a large preview in a wide window. */
 export function LabelsFrame({
   header,
   isWide,
@@ -36,25 +35,22 @@ export function LabelsFrame({
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const [paneWidth, setPaneWidth] = useState<number>();
   if (!isWide) {
     const previewHeight = clamp(
-      height * PREVIEW_HEIGHT_FRACTION,
+      Math.max(height * PREVIEW_HEIGHT_FRACTION, height - CONTROLS_HEIGHT),
       MIN_PREVIEW_HEIGHT,
       MAX_PREVIEW_HEIGHT,
     );
     return (
-      <Screen {...header} footer={mainAction}>
+      <Screen {...header} maxWidth={620} footer={mainAction}>
         {layoutPicker}
-        <View style={styles.phonePreview}>{renderPreview(previewHeight)}</View>
+        <View style={styles.stackedPreview}>
+          {renderPreview(previewHeight)}
+        </View>
         {options}
       </Screen>
     );
   }
-  // In a tall window the pane ends below the paper.
-  const maxHeight =
-    paneWidth &&
-    (paneWidth * PAGE_HEIGHT) / PAGE_WIDTH + PREVIEW_CONTROLS_HEIGHT;
   return (
     <Screen
       {...header}
@@ -73,18 +69,13 @@ export function LabelsFrame({
         {options}
         {mainAction}
       </ScrollView>
-      <View
-        style={[styles.preview, { maxHeight }]}
-        onLayout={event => setPaneWidth(event.nativeEvent.layout.width)}
-      >
-        {renderPreview()}
-      </View>
+      <View style={styles.preview}>{renderPreview()}</View>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
-  phonePreview: { marginBottom: -spacing.sm },
+  stackedPreview: { marginBottom: -spacing.sm },
   columns: {
     flexDirection: 'row',
     gap: spacing.lg,

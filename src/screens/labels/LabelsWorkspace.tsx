@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { TaskDialog } from '../../components/TaskDialog';
 import { Button, EmptyState, ErrorState, Screen } from '../../components/ui';
 import { useLocale } from '../../context/ServicesContext';
@@ -31,7 +32,9 @@ export function LabelsWorkspace({
   onBack,
 }: LabelsWorkspaceProps) {
   const locale = useLocale();
-  const isWide = useWidthClass() !== 'phone';
+  const windowSize = useWindowDimensions();
+  const isWide =
+    useWidthClass() !== 'phone' && windowSize.width > windowSize.height;
   const [{ groupId }] = useViewState(schema.list.id);
   const { name } =
     schema.groups.find(({ id }) => id === groupId) ?? schema.list;
