@@ -4,10 +4,15 @@ import { useServices } from '../context/ServicesContext';
 import type { UndoOptions } from '../database/undoChanges';
 import type { RecordChange } from '../domain/record';
 
+interface ActionUndoOptions extends UndoOptions {
+  /** Reverts the state outside the records, after Undo has reverted them. */
+  onUndone?(): void;
+}
+
 export type RunAction = (
   write: () => Promise<RecordChange[] | null>,
   message?: string | ((changes: RecordChange[]) => string),
-  undoOptions?: UndoOptions,
+  undoOptions?: ActionUndoOptions,
 ) => Promise<boolean>;
 
 /**
@@ -31,6 +36,7 @@ export function useAction(): RunAction {
             onPress: () =>
               records
                 .undo(changes, undoOptions)
+                .then(() => undoOptions?.onUndone?.())
                 .catch(error => showError(error)),
           };
           showToast(

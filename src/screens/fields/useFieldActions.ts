@@ -6,7 +6,7 @@ import type { FieldDraft } from '../../domain/fieldDraft';
 import { formatCount, formatNumber, Locale } from '../../domain/locale';
 import { useAction } from '../../hooks/useAction';
 import type { Task } from '../../hooks/useTask';
-import { useViewState } from '../../hooks/useViewState';
+import { useViewAction } from '../../hooks/useViewAction';
 import { createField } from '../../usecases/fields/CreateFieldUseCase';
 import {
   deleteField,
@@ -36,7 +36,7 @@ export function useFieldActions(listId: string, task: Task) {
   const { database, adapters } = services;
   const { confirm } = useDialogs();
   const runAction = useAction();
-  const [{ advancedSearch }, changeView] = useViewState(listId);
+  const runViewAction = useViewAction(listId);
 
   async function confirmUpdate(
     field: CustomField,
@@ -84,23 +84,24 @@ export function useFieldActions(listId: string, task: Task) {
       );
     },
 
-    async update(field: CustomField, draft: FieldDraft): Promise<boolean> {
-      const isUpdated = await runAction(
+    update(field: CustomField, draft: FieldDraft): Promise<boolean> {
+      return runViewAction(
         async () =>
           (await confirmUpdate(field, draft))
             ? task.run(control => updateField(services, field, draft, control))
             : null,
         `Saved “${draft.name.trim()}”`,
+        ({ advancedSearch }) => ({
+          advancedSearch: advancedSearch && {
+            ...advancedSearch,
+            conditions: renameChoicesInConditions(
+              advancedSearch.conditions,
+              field.id,
+              draft,
+            ),
+          },
+        }),
       );
-      if (isUpdated && advancedSearch) {
-        const conditions = renameChoicesInConditions(
-          advancedSearch.conditions,
-          field.id,
-          draft,
-        );
-        changeView({ advancedSearch: { ...advancedSearch, conditions } });
-      }
-      return isUpdated;
     },
 
     delete(field: CustomField): Promise<boolean> {

@@ -2,8 +2,7 @@ import { useDialogs } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import type { Group } from '../../domain/list';
 import { validateName } from '../../domain/names';
-import { useAction } from '../../hooks/useAction';
-import { useViewState } from '../../hooks/useViewState';
+import { useViewAction } from '../../hooks/useViewAction';
 import {
   createGroup,
   deleteGroup,
@@ -14,8 +13,7 @@ import {
 export function useGroupActions(listId: string, groups: Group[]) {
   const services = useServices();
   const { confirm, promptText } = useDialogs();
-  const runAction = useAction();
-  const [view, changeView] = useViewState(listId);
+  const runViewAction = useViewAction(listId);
 
   function createNamePrompt(groupId?: string) {
     const otherNames = groups
@@ -53,19 +51,18 @@ export function useGroupActions(listId: string, groups: Group[]) {
     },
 
     async delete(group: Group, memberText: string) {
-      const isDeleted =
-        (await confirm({
-          title: `Delete “${group.name}”?`,
-          message: `The group has ${memberText}. Deleting it never deletes a contact.`,
-          confirmLabel: 'Delete',
-          isDestructive: true,
-        })) &&
-        (await runAction(
+      const isConfirmed = await confirm({
+        title: `Delete “${group.name}”?`,
+        message: `The group has ${memberText}. Deleting it never deletes a contact.`,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await runViewAction(
           () => deleteGroup(services, group.id),
           `Deleted “${group.name}”`,
-        ));
-      if (isDeleted && view.groupId === group.id) {
-        changeView({ groupId: null });
+          ({ groupId }) => (groupId === group.id ? { groupId: null } : {}),
+        );
       }
     },
   };
