@@ -14,7 +14,7 @@ import {
   getCustomFields,
   getListSchema,
 } from '../../src/repositories/ListRepository';
-import { getViewContactIds } from '../../src/repositories/view/ViewRepository';
+import { ViewCache } from '../../src/repositories/view/ViewCache';
 import { addContacts } from '../../src/usecases/contacts/AddContactsUseCase';
 import { createList } from '../../src/usecases/lists/CreateListUseCase';
 import type { TestAdapters } from './createTestAdapters';
@@ -73,11 +73,14 @@ export class TestList {
     return contact;
   }
 
+  /** Uses an empty cache, so no earlier view affects the result. */
   async getViewIds(view: Partial<ViewState> = {}): Promise<string[]> {
-    return getViewContactIds(this.services.database, await this.getSchema(), {
-      ...DEFAULT_VIEW_STATE,
-      ...view,
-    });
+    const { adapters, database, records } = this.services;
+    const { contactIds } = await new ViewCache(
+      records,
+      adapters,
+    ).getCurrentView(database, this.listId, { ...DEFAULT_VIEW_STATE, ...view });
+    return contactIds;
   }
 
   async getViewContacts(view: Partial<ViewState> = {}): Promise<Contact[]> {

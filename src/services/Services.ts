@@ -35,6 +35,6 @@ export async function openServices(
   await photos.createDirectory();
   const database = await openDatabase(adapters.sql);
   const records = new RecordWriter(database, deviceId, adapters.clock);
-  const views = new ViewCache(records);
+  const views = new ViewCache(records, adapters);
   return { adapters, deviceId, createId, database, records, views, photos };
 }

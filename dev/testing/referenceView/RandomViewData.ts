@@ -29,6 +29,7 @@ const TEXT_FRAGMENTS = [
 const PHONE_FRAGMENTS = [...'1255 0()-+.x'];
 const NUMBERS = [-10, -0.5, 0, 1, 2, 10, 12.5, 250, 3_000_000_000];
 const DATES = ['1999-12-31', '2027-01-11', '2027-03-13', '2027-03-14'];
+const FORMATTED_VALUES = ['12.50', '2.00', '3,000', 'Mar 14, 2027', '1/11/27'];
 const TIMES = ['00:00:00.000', '09:30:00.000', '23:59:59.999'];
 export const CHOICES = ['b', 'Á', 'a b', 'a, z', '*'];
 
@@ -79,6 +80,7 @@ export class RandomViewData extends SeededRandom {
         quickText: this.createSearchText(2),
         quickFieldKey: this.getElement(this.schema.fields).key,
       }),
+      () => ({ quickText: this.getElement(FORMATTED_VALUES) }),
       () => ({ groupId: this.getElement(this.schema.groups).id }),
       () => ({ markedOnly: !view.markedOnly }),
       () => ({ ...DEFAULT_VIEW_STATE, sortLevels: view.sortLevels }),

@@ -2,10 +2,12 @@
 import { Buffer } from 'node:buffer';
 import type { Contact } from '../../../src/domain/contact';
 import { Field, findField } from '../../../src/domain/field';
+import { parseFormattedValue } from '../../../src/domain/formattedValue';
 import type { ListSchema } from '../../../src/domain/list';
 import type { RailIndex } from '../../../src/domain/rail';
 import { getEffectiveSortLevels } from '../../../src/domain/sortLevels';
 import type { SortLevel, ViewState } from '../../../src/domain/view';
+import type { SearchAdapters } from '../../../src/repositories/view/quickSearchFilters';
 import { getSortValue, Value } from './fieldValues';
 import { matchContact } from './matchContact';
 
@@ -41,10 +43,16 @@ export function computeReferenceView(
   schema: ListSchema,
   contacts: Contact[],
   view: ViewState,
+  { locale, clock }: SearchAdapters,
 ): { contactIds: string[]; railIndex: RailIndex } {
   const levels = [...getEffectiveSortLevels(schema, view), ...TIE_LEVELS];
+  const formattedValue = parseFormattedValue(
+    view.quickText,
+    locale,
+    clock.now(),
+  );
   const rows = contacts
-    .filter(contact => matchContact(schema, contact, view))
+    .filter(contact => matchContact(schema, contact, view, formattedValue))
     .map(contact => ({
       id: contact.id,
       values: levels.map(({ fieldKey }) =>

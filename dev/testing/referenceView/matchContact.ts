@@ -5,6 +5,7 @@ import {
   formatLocalIsoDateTime,
 } from '../../../src/domain/dates';
 import { Field, findField } from '../../../src/domain/field';
+import type { FormattedValue } from '../../../src/domain/formattedValue';
 import type { ListSchema } from '../../../src/domain/list';
 import { foldText } from '../../../src/domain/text';
 import type { Condition, ViewState } from '../../../src/domain/view';
@@ -86,10 +87,34 @@ function matchCondition(
   }[condition.op];
 }
 
+function matchFormattedValue(
+  schema: ListSchema,
+  contact: Contact,
+  field: Field,
+  formattedValue: FormattedValue,
+): boolean {
+  const { value } = formattedValue;
+  const isEqual = matchCondition(schema, contact, {
+    fieldKey: field.key,
+    op: 'equals',
+    value,
+  });
+  if (formattedValue.type === 'date') {
+    return ['date', 'datetime'].includes(field.type) && isEqual;
+  }
+  return (
+    field.type === 'number' &&
+    (formattedValue.isExact
+      ? isEqual
+      : matchWord(schema, contact, field, value))
+  );
+}
+
 export function matchContact(
   schema: ListSchema,
   contact: Contact,
   view: ViewState,
+  formattedValue: FormattedValue | null,
 ): boolean {
   const scope = findField(schema.fields, view.quickFieldKey);
   const searchedFields = scope
@@ -98,6 +123,14 @@ export function matchContact(
         field => field.type !== 'bool' && !UNSEARCHED_KEYS.includes(field.key),
       );
   const words = foldText(view.quickText).split(/\s+/).filter(Boolean);
+  const hasWords = words.every(word =>
+    searchedFields.some(field => matchWord(schema, contact, field, word)),
+  );
+  const hasValue =
+    formattedValue !== null &&
+    searchedFields.some(field =>
+      matchFormattedValue(schema, contact, field, formattedValue),
+    );
   const results = (view.advancedSearch?.conditions ?? []).map(condition =>
     matchCondition(schema, contact, condition),
   );
@@ -105,9 +138,7 @@ export function matchContact(
     contact.deletedAt === null &&
     (view.groupId === null || contact.groupIds.includes(view.groupId)) &&
     (!view.markedOnly || contact.marked) &&
-    words.every(word =>
-      searchedFields.some(field => matchWord(schema, contact, field, word)),
-    ) &&
+    (hasWords || hasValue) &&
     (view.advancedSearch?.match === 'any' && results.length > 0
       ? results.includes(true)
       : !results.includes(false))

@@ -7,6 +7,7 @@ import { getEffectiveSortLevels } from '../../domain/sortLevels';
 import { DEFAULT_SORT_LEVELS, SortLevel, ViewState } from '../../domain/view';
 import { getListSchema } from '../ListRepository';
 import { getKeyedSchema, KeyedSchema } from './fieldKeys';
+import type { SearchAdapters } from './quickSearchFilters';
 import { getSortedRows, selectRows, SortedRows } from './sortedRows';
 import {
   applyFilters,
@@ -83,7 +84,10 @@ export class ViewCache {
   private entry: CacheEntry | undefined;
   private previousView = EMPTY_VIEW;
 
-  constructor(records: RecordWriter) {
+  constructor(
+    records: RecordWriter,
+    private readonly adapters: SearchAdapters,
+  ) {
     records.subscribe(({ changedTypes }) => this.invalidate(changedTypes));
   }
 
@@ -117,7 +121,11 @@ export class ViewCache {
       entry.sorted = { sortLevels, rows };
     }
     const { rows } = entry.sorted;
-    const rowIds = await this.match(sql, entry, listViewFilters(schema, view));
+    const rowIds = await this.match(
+      sql,
+      entry,
+      listViewFilters(schema, view, this.adapters),
+    );
 
     if (entry.selected?.rows !== rows || entry.selected.rowIds !== rowIds) {
       const { contactIds, initials } = selectRows(rows, rowIds);

@@ -24,7 +24,7 @@ function getKeyRange(
     : [value, value];
 }
 
-function buildEqualsPredicate(
+export function buildEqualsPredicate(
   field: KeyedField,
   groups: Group[],
   value: string,

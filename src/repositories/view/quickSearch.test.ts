@@ -2,6 +2,7 @@ import times from 'lodash/times';
 import { importDiskFile } from '../../../dev/testing/importFile';
 import { createTestList, TestList } from '../../../dev/testing/TestList';
 import { formatDisplayName } from '../../domain/contact';
+import { createLocale } from '../../domain/locale';
 import { createMethodContent } from '../../domain/method';
 import { DEFAULT_VIEW_STATE } from '../../domain/view';
 import { preloadSearchText } from './ViewRepository';
@@ -175,6 +176,35 @@ describe('diacritics-sort-search.vcf', () => {
     expect(
       contacts.map(contact => formatDisplayName(contact).normalize()),
     ).toEqual([name]);
+  });
+});
+
+describe('a value in the format of the region', () => {
+  test.each([
+    ['en-US', 'number', 1250.5, '1,250.50'],
+    ['en-US', 'number', 1250.5, '1,250'],
+    ['de-DE', 'number', 1250.5, '1.250,5'],
+    ['en-US', 'date', '2027-03-04', 'Mar 4, 2027'],
+    ['en-US', 'date', '2027-03-04', '3/4/2027'],
+    ['en-GB', 'date', '2027-03-04', '4/3/2027'],
+  ] as const)('%s finds the %s %s by "%s"', async (tag, type, value, text) => {
+    list = await createTestList({ locale: createLocale(tag) });
+    const custom = { [await list.addField('Value', type)]: value };
+    const id = await list.addContact({ givenName: 'Priya', custom });
+    await list.addContact({ givenName: 'Maya' });
+    expect(await search(text)).toEqual([id]);
+  });
+
+  test('"5.00" does not find 57', async () => {
+    const custom = { [await list.addField('Balance', 'number')]: 57 };
+    await list.addContact({ givenName: 'Priya', custom });
+    expect(await search('5.00')).toEqual([]);
+  });
+
+  test('is still found as text', async () => {
+    await list.addField('Balance', 'number');
+    const id = await list.addContact({ company: 'A', notesRich: 'Owes 1,250' });
+    expect(await search('1,250')).toEqual([id]);
   });
 });
 

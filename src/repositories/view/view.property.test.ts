@@ -70,7 +70,7 @@ test.each(range(1, SEED_COUNT + 1))(
     const clock = new ManualClock();
     const list = await createTestList({ clock });
     const { services, listId } = list;
-    const { database, records, views } = services;
+    const { adapters, database, records, views } = services;
     const initialSchema = await addDefinitions(list);
     const random = new RandomViewData(seed, initialSchema);
     for (const id of [await createList(services, 'Other'), listId]) {
@@ -100,7 +100,7 @@ test.each(range(1, SEED_COUNT + 1))(
       }
       const schema = await list.getSchema();
       const contacts = await getContacts(database, contactIds);
-      const expected = computeReferenceView(schema, contacts, view);
+      const expected = computeReferenceView(schema, contacts, view, adapters);
       const cached = await views.getCurrentView(database, listId, view);
 
       // `step` and `view` are compared so that a failure prints them.
@@ -110,7 +110,7 @@ test.each(range(1, SEED_COUNT + 1))(
         contactIds: cached.contactIds,
         railIndex: cached.railIndex,
         uncachedIds: await list.getViewIds(view),
-        count: await countViewContacts(database, schema, view),
+        count: await countViewContacts(database, schema, view, adapters),
       }).toEqual({
         step,
         view,

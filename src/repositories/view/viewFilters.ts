@@ -1,15 +1,11 @@
 import type { SqlExecutor } from '../../database/Database';
-import { findField } from '../../domain/field';
-import { isNarrowerWord, splitSearchWords } from '../../domain/quickSearch';
+import { isNarrowerWord } from '../../domain/quickSearch';
 import type { ViewState } from '../../domain/view';
 import { buildConditionSetPredicate } from './conditionPredicates';
 import type { KeyedSchema } from './fieldKeys';
+import { listQuickSearchFilters, SearchAdapters } from './quickSearchFilters';
 import { buildSql, SqlFragment } from './SqlFragment';
-import {
-  buildAllFieldsPredicate,
-  buildMembershipPredicate,
-  buildTextPredicate,
-} from './textPredicates';
+import { buildMembershipPredicate } from './textPredicates';
 
 /** One test that a contact must pass. A view's filters run one after another, each on the rows that are left. */
 export interface ViewFilter {
@@ -22,8 +18,10 @@ export interface ViewFilter {
 
 export function listViewFilters(
   schema: KeyedSchema,
-  { groupId, markedOnly, advancedSearch, quickText, quickFieldKey }: ViewState,
+  view: ViewState,
+  adapters: SearchAdapters,
 ): ViewFilter[] {
+  const { groupId, markedOnly, advancedSearch } = view;
   const filters: ViewFilter[] = [];
   if (markedOnly) {
     filters.push({
@@ -51,19 +49,7 @@ export function listViewFilters(
       buildPredicate: () => buildConditionSetPredicate(schema, advancedSearch),
     });
   }
-  // A scope whose field was deleted falls back to all fields.
-  const scope = findField(schema.fields, quickFieldKey);
-  for (const word of splitSearchWords(quickText)) {
-    filters.push({
-      key: `word ${scope?.key ?? ''}`,
-      word,
-      buildPredicate: () =>
-        scope
-          ? buildTextPredicate(scope, schema.groups, 'contains', word)
-          : buildAllFieldsPredicate(word),
-    });
-  }
-  return filters;
+  return [...filters, ...listQuickSearchFilters(schema, view, adapters)];
 }
 
 /** Returns whether every contact that passes `filter` also passes `otherFilter`. */

@@ -10,7 +10,6 @@ import { useAction } from '../../hooks/useAction';
 import { useListSchema } from '../../hooks/useListSchema';
 import { useTask } from '../../hooks/useTask';
 import { useViewState } from '../../hooks/useViewState';
-import { getViewContactIds } from '../../repositories/view/ViewRepository';
 import { deleteContacts } from '../../usecases/contacts/DeleteContactsUseCase';
 import {
   setContactsMarked,
@@ -46,11 +45,9 @@ export function useBulkActions(listId: string) {
     callback: (contactIds: string[]) => unknown,
   ): Promise<void> {
     try {
-      const contactIds = schema
-        ? await services.database.read(sql =>
-            getViewContactIds(sql, schema, view),
-          )
-        : [];
+      const { contactIds } = await services.database.read(sql =>
+        services.views.getCurrentView(sql, listId, view),
+      );
       await (contactIds.length > 0
         ? callback(contactIds)
         : showToast('No contacts are showing'));

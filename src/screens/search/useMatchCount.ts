@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { useServices } from '../../context/ServicesContext';
 import type { ListSchema } from '../../domain/list';
 import type { ConditionSet, ViewState } from '../../domain/view';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -11,10 +12,12 @@ export function useMatchCount(
   view: ViewState,
   advancedSearch: ConditionSet,
 ): number | undefined {
+  const { adapters } = useServices();
   const { data, error } = useDatabaseQuery(
     useCallback(
-      sql => countViewContacts(sql, schema, { ...view, advancedSearch }),
-      [schema, view, advancedSearch],
+      sql =>
+        countViewContacts(sql, schema, { ...view, advancedSearch }, adapters),
+      [schema, view, advancedSearch, adapters],
     ),
     listViewRecordTypes(view),
   );
