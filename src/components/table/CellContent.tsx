@@ -6,9 +6,9 @@ import { ChoiceTag } from '../fields/ChoiceTag';
 import { Icon, Tag, Text } from '../ui';
 import { CellFormat, getCellValues } from './cellValues';
 import { HighlightedText } from './HighlightedText';
-import { createExcerpt } from './matchRanges';
 import { getFieldWords, promoteMatchingValue, RowSearch } from './rowSearch';
 import { countFittingTags } from './tableGeometry';
+import { ValueText } from './ValueText';
 
 interface CellContentProps {
   field: Field;
@@ -27,7 +27,6 @@ export function CellContent({
   format,
   search,
 }: CellContentProps) {
-  const styles = useStyles();
   const words = getFieldWords(search, field);
   if (field.type === 'name') {
     return <NameText contact={contact} words={words} />;
@@ -69,23 +68,7 @@ export function CellContent({
           );
         })
       ) : (
-        <Text
-          variant="bodySmall"
-          color="secondary"
-          numberOfLines={1}
-          isTabular={field.type === 'number'}
-          style={field.type === 'number' ? styles.number : styles.text}
-        >
-          <HighlightedText
-            text={
-              field.type === 'notes' || field.type === 'multiline'
-                ? createExcerpt(values[0], words)
-                : values[0]
-            }
-            words={words}
-            isPhone={field.type === 'phone'}
-          />
-        </Text>
+        <ValueText field={field} value={values[0]} words={words} />
       )}
       {values.length > shownCount && (
         <Text variant="caption" weight="medium" color="muted">
@@ -119,5 +102,4 @@ function NameText({ contact, words }: NameTextProps) {
 
 const useStyles = createThemedStyles(() => ({
   text: { flexShrink: 1 },
-  number: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 }));

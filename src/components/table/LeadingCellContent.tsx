@@ -31,14 +31,14 @@ export function LeadingCellContent({
   const { field, contact, width, format, search } = cellProps;
   const hasAvatar =
     field.type === 'name' && width >= MIN_WIDTH_WITH_AVATAR * format.fontScale;
+  const content = <CellContent {...cellProps} />;
+  const contentStyle = [styles.lines, hasAvatar && styles.afterAvatar];
   return (
     <>
       {hasAvatar && <ContactAvatar contact={contact} size={AVATAR_SIZE} />}
-      <View style={[styles.lines, hasAvatar && styles.afterAvatar]}>
-        <View style={styles.value}>
-          <CellContent {...cellProps} />
-        </View>
-        {hiddenMatch && (
+      {hiddenMatch ? (
+        <View style={contentStyle}>
+          <View style={styles.value}>{content}</View>
           <Text variant="caption" color="muted" numberOfLines={1}>
             {`${hiddenMatch.field.label}: `}
             <HighlightedText
@@ -47,8 +47,10 @@ export function LeadingCellContent({
               isPhone={hiddenMatch.field.type === 'phone'}
             />
           </Text>
-        )}
-      </View>
+        </View>
+      ) : (
+        <View style={[contentStyle, styles.value]}>{content}</View>
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { Pressable, PressableProps, View } from 'react-native';
 import { Contact, formatDisplayName } from '../../domain/contact';
 import { createThemedStyles } from '../../theme';
@@ -18,7 +18,7 @@ interface PinnedCellsProps {
 }
 
 /** The mark box and the first column of a row. */
-export function PinnedCells({
+export const PinnedCells = memo(function PinnedCellsComponent({
   contact,
   isTabStop,
   shouldTakeFocus,
@@ -80,7 +80,7 @@ export function PinnedCells({
       </View>
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
   markCell: { width: MARK_COLUMN_WIDTH, justifyContent: 'center' },

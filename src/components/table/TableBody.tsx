@@ -12,7 +12,8 @@ import {
   useMemo,
   useRef,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme';
 import { RAIL_WIDTH } from './tableGeometry';
 import { TableRow } from './TableRow';
 import { KeyboardRow, RowKeyHandlers, useRowKeyboard } from './useRowKeyboard';
@@ -64,6 +65,7 @@ export const TableBody = memo(function TableBodyComponent({
   selectedContactId,
   onOpenContact,
 }: TableBodyProps) {
+  const styles = useStyles();
   const listRef = useRef<LegendListRef>(null);
   const jumpIndexRef = useRef<number | null>(null);
   const laidOutRowHeightRef = useRef(rowHeight);
@@ -151,7 +153,8 @@ export const TableBody = memo(function TableBodyComponent({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   body: { flex: 1, marginRight: RAIL_WIDTH },
-  list: { flex: 1 },
-});
+  // One opaque fill for all rows, so a plain row paints no background.
+  list: { flex: 1, backgroundColor: colors.background },
+}));

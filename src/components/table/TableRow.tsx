@@ -1,13 +1,16 @@
-import { memo, useCallback, useState, useSyncExternalStore } from 'react';
+import {
+  memo,
+  useCallback,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import type { Contact } from '../../domain/contact';
 import { createThemedStyles } from '../../theme';
-import { CellContent } from './CellContent';
-import { useCellStyles } from './cellStyles';
-import { LeadingCellContent } from './LeadingCellContent';
 import { PinnedCells } from './PinnedCells';
 import { useRowEnvironment } from './RowContext';
+import { ScrollingCells } from './ScrollingCells';
 import { SkeletonRow } from './SkeletonRow';
 import type { KeyEvent, RowKeyHandlers } from './useRowKeyboard';
 
@@ -43,22 +46,24 @@ export const TableRow = memo(function TableRowComponent({
   );
   const [isHovered, setIsHovered] = useState(false);
   const [isPressed, setIsPressed] = useState(false);
+  const pressProps = useMemo(
+    () => ({
+      unstable_pressDelay: PRESS_DELAY_MS,
+      onPress: () => onOpenContact(contactId),
+      onPressIn: () => setIsPressed(true),
+      onPressOut: () => setIsPressed(false),
+    }),
+    [onOpenContact, contactId],
+  );
   if (contact === null) {
     return <SkeletonRow height={rowHeight} />;
   }
 
-  const pressProps = {
-    unstable_pressDelay: PRESS_DELAY_MS,
-    onPress: () => onOpenContact(contactId),
-    onPressIn: () => setIsPressed(true),
-    onPressOut: () => setIsPressed(false),
-  };
   const keyProps = {
     onKeyDown: (event: KeyEvent) => keyHandlers.onKeyDown(contactId, event),
     onBlur: () => keyHandlers.onBlur(contactId),
   };
   const fillStyle = [
-    styles.plain,
     isSelected && styles.selected,
     contact.marked && styles.marked,
   ];
@@ -102,45 +107,19 @@ export const TableRow = memo(function TableRowComponent({
   );
 });
 
-const ScrollingCells = memo(function ScrollingCellsComponent({
-  contact,
-}: {
-  contact: Contact;
-}) {
-  const styles = useStyles();
-  const cellStyles = useCellStyles();
-  const { scrollingColumns, format, search } = useRowEnvironment();
-  return scrollingColumns.map(({ field, left, width }) => {
-    const Content = field.type === 'name' ? LeadingCellContent : CellContent;
-    return (
-      <View
-        key={field.key}
-        role="cell"
-        style={[cellStyles.cell, styles.scrollingCell, { left, width }]}
-      >
-        <Content
-          field={field}
-          width={width}
-          contact={contact}
-          format={format}
-          search={search}
-        />
-      </View>
-    );
-  });
-});
-
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
   row: {
     flexDirection: 'row',
     borderBottomWidth: sizes.hairline,
     borderBottomColor: colors.border,
   },
-  plain: { backgroundColor: colors.background },
   selected: { backgroundColor: colors.input },
   marked: { backgroundColor: colors.accentTint },
-  pinned: { flexDirection: 'row', zIndex: 1 },
-  scrollingCell: { position: 'absolute', top: 0, bottom: 0 },
+  pinned: {
+    flexDirection: 'row',
+    zIndex: 1,
+    backgroundColor: colors.background,
+  },
   selectionBar: {
     position: 'absolute',
     top: 0,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { createThemedStyles } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -7,7 +8,9 @@ export interface CheckboxMarkProps {
 }
 
 /** The box alone, for a row that is itself the control. */
-export function CheckboxMark({ isChecked }: CheckboxMarkProps) {
+export const CheckboxMark = memo(function CheckboxMarkComponent({
+  isChecked,
+}: CheckboxMarkProps) {
   if (!isChecked) {
     return <Icon name="checkbox-blank-outline" color="muted" />;
   }
@@ -17,7 +20,7 @@ export function CheckboxMark({ isChecked }: CheckboxMarkProps) {
       color="accent"
     />
   );
-}
+});
 
 export interface CheckboxProps
   extends CheckboxMarkProps,

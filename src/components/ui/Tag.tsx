@@ -1,4 +1,3 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   createThemedStyles,
   getTintByIndex,
@@ -14,7 +13,7 @@ export interface TagProps {
   tintIndex?: number;
   /** Picks a stable tint from a string such as an id. */
   tintKey?: string;
-  style?: StyleProp<ViewStyle>;
+  style?: TextProps['style'];
 }
 
 /** A small tinted label for a choice or a group; place it in a row. */
@@ -31,16 +30,18 @@ export function Tag({
       ? getTintByIndex(theme, tintIndex)
       : getTintByKey(theme, tintKey);
   return (
-    <View style={[styles.tag, { backgroundColor: tint.fill }, style]}>
-      <Text
-        variant="caption"
-        weight="semibold"
-        numberOfLines={1}
-        style={{ color: tint.text }}
-      >
-        {label}
-      </Text>
-    </View>
+    <Text
+      variant="caption"
+      weight="semibold"
+      numberOfLines={1}
+      style={[
+        styles.tag,
+        { color: tint.text, backgroundColor: tint.fill },
+        style,
+      ]}
+    >
+      {label}
+    </Text>
   );
 }
 

@@ -1,18 +1,17 @@
+import mapValues from 'lodash/mapValues';
 import { createContext, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
-  type TextStyle,
 } from 'react-native';
 import {
-  useTheme,
+  createThemedStyles,
   type ColorName,
   type FontWeight,
   type TextVariant,
 } from '../../theme';
 
 const IsNestedContext = createContext(false);
-const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export interface TextProps extends NativeTextProps {
   /** display 32, title 24, heading 20, bodyLarge 16, body 15 (default), bodySmall 14, caption 12. */
@@ -34,7 +33,8 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const { typography, colors, fontWeights } = useTheme();
+  const styles = useStyles();
+  const colorStyles = useColorStyles();
   const isNested = useContext(IsNestedContext);
   const variantName = variant ?? (isNested ? undefined : 'body');
   const colorName = color ?? (isNested ? undefined : 'text');
@@ -42,14 +42,24 @@ export function Text({
     <NativeText
       {...textProps}
       style={[
-        variantName && typography[variantName],
-        colorName && { color: colors[colorName] },
-        weight && { fontWeight: fontWeights[weight] },
+        variantName && styles[variantName],
+        colorName && colorStyles[colorName],
+        weight && styles[weight],
         align && { textAlign: align },
-        isTabular && TABULAR_STYLE,
+        isTabular && styles.tabular,
         style,
       ]}
     />
   );
   return <IsNestedContext value>{element}</IsNestedContext>;
 }
+
+const useStyles = createThemedStyles(({ typography, fontWeights }) => ({
+  ...typography,
+  ...mapValues(fontWeights, fontWeight => ({ fontWeight })),
+  tabular: { fontVariant: ['tabular-nums'] },
+}));
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  mapValues(colors, color => ({ color })),
+);
