@@ -4,16 +4,17 @@ import type { AnimatedStyle } from 'react-native-reanimated';
 import type { Field } from '../../domain/field';
 import type { CellFormat } from './cellValues';
 import type { ContactRowCache } from './ContactRowCache';
+import type { IdleQueue } from './IdleQueue';
 import type { RowSearch } from './rowSearch';
 import type { TableColumn } from './tableGeometry';
 
 /** What all rows share. A change of it renders every row again. */
 export interface RowEnvironment {
   rowCache: ContactRowCache;
+  /** Completes the recycled rows once the scrolling pauses. */
+  idleQueue: IdleQueue;
   rowHeight: number;
   firstColumn: TableColumn;
-  /** The other columns that are near enough to the viewport to be rendered. */
-  scrollingColumns: TableColumn[];
   /** The fields that are on screen without scrolling sideways. */
   shownFields: Field[];
   allFields: Field[];

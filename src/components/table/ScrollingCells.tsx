@@ -8,7 +8,8 @@ import { getCellValues } from './cellValues';
 import { LeadingCellContent } from './LeadingCellContent';
 import { useRowEnvironment } from './RowContext';
 import { getFieldWords } from './rowSearch';
-import { CELL_PADDING } from './tableGeometry';
+import { useScrollingColumns } from './ScrollingColumnsProvider';
+import { CELL_PADDING, TableColumn } from './tableGeometry';
 import { ValueText } from './ValueText';
 
 /** A cell of these types with at most one value is a single Text, which a recycled row updates without mounting a view. */
@@ -23,47 +24,58 @@ const PLAIN_TEXT_TYPES: Field['type'][] = [
 
 interface ScrollingCellsProps {
   contact: Contact;
+  /** While false, the cells outside the viewport are left out. */
+  isSettled: boolean;
 }
 
 /** The cells of a row after the first column. */
 export const ScrollingCells = memo(function ScrollingCellsComponent({
   contact,
+  isSettled,
 }: ScrollingCellsProps) {
+  const { visibleColumns, nearbyColumns } = useScrollingColumns();
+  return (isSettled ? nearbyColumns : visibleColumns).map(column => (
+    <ScrollingCell key={column.field.key} column={column} contact={contact} />
+  ));
+});
+
+interface ScrollingCellProps {
+  column: TableColumn;
+  contact: Contact;
+}
+
+const ScrollingCell = memo(function ScrollingCellComponent({
+  column: { field, left, width },
+  contact,
+}: ScrollingCellProps) {
   const cellStyles = useCellStyles();
-  const { scrollingColumns, format, search } = useRowEnvironment();
-  return scrollingColumns.map(({ field, left, width }) => {
-    const values = PLAIN_TEXT_TYPES.includes(field.type)
-      ? getCellValues(field, contact, format)
-      : null;
-    if (values !== null && values.length <= 1) {
-      return (
-        <ValueText
-          key={field.key}
-          role="cell"
-          field={field}
-          value={values[0] ?? ''}
-          words={getFieldWords(search, field)}
-          style={[styles.textCell, { left, width }]}
-        />
-      );
-    }
-    const Content = field.type === 'name' ? LeadingCellContent : CellContent;
+  const { format, search } = useRowEnvironment();
+  const values = PLAIN_TEXT_TYPES.includes(field.type)
+    ? getCellValues(field, contact, format)
+    : null;
+  if (values !== null && values.length <= 1) {
     return (
-      <View
-        key={field.key}
+      <ValueText
         role="cell"
-        style={[cellStyles.cell, styles.cell, { left, width }]}
-      >
-        <Content
-          field={field}
-          width={width}
-          contact={contact}
-          format={format}
-          search={search}
-        />
-      </View>
+        field={field}
+        value={values[0] ?? ''}
+        words={getFieldWords(search, field)}
+        style={[styles.textCell, { left, width }]}
+      />
     );
-  });
+  }
+  const Content = field.type === 'name' ? LeadingCellContent : CellContent;
+  return (
+    <View role="cell" style={[cellStyles.cell, styles.cell, { left, width }]}>
+      <Content
+        field={field}
+        width={width}
+        contact={contact}
+        format={format}
+        search={search}
+      />
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({

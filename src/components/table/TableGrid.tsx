@@ -9,15 +9,16 @@ import { splitSearchWords } from '../../domain/quickSearch';
 import { createThemedStyles } from '../../theme';
 import type { ColumnActions } from './ColumnActions';
 import { ColumnMeasurer } from './ColumnMeasurer';
+import { IdleQueue } from './IdleQueue';
 import { LetterRail } from './LetterRail';
 import { PinnedShadow } from './PinnedShadow';
 import { ResizeGuide } from './ResizeGuide';
 import { RowContext, RowEnvironment } from './RowContext';
+import { ScrollingColumnsProvider } from './ScrollingColumnsProvider';
 import { TableBody, TableBodyHandle } from './TableBody';
 import { ColumnSpan, computeGeometry, getHeaderHeight } from './tableGeometry';
 import { TableHeader } from './TableHeader';
 import { useHorizontalScroll } from './useHorizontalScroll';
-import { useRenderedColumns } from './useRenderedColumns';
 import type { TableRows } from './useTableRows';
 
 export interface TableGridProps {
@@ -62,7 +63,7 @@ export function TableGrid({
   );
   const scroll = useHorizontalScroll(geometry);
   const { pinnedStyle } = scroll;
-  const scrollingColumns = useRenderedColumns(geometry, scroll.offset);
+  const [idleQueue] = useState(() => new IdleQueue());
   const resizeGuide = useSharedValue<ColumnSpan | null>(null);
   const [fittingKey, setFittingKey] = useState<string | null>(null);
   const fittingField = fittingKey && findField(fields, fittingKey);
@@ -77,7 +78,7 @@ export function TableGrid({
       rowCache,
       rowHeight,
       firstColumn: geometry.columns[0],
-      scrollingColumns,
+      idleQueue,
       shownFields: geometry.shownFields,
       allFields: fields,
       format: { locale, groups, fontScale, fractionalKeys },
@@ -93,7 +94,7 @@ export function TableGrid({
       rowCache,
       rowHeight,
       geometry,
-      scrollingColumns,
+      idleQueue,
       fields,
       locale,
       groups,
@@ -138,12 +139,17 @@ export function TableGrid({
               onFit={setFittingKey}
               onMarkAll={onMarkAll}
             />
-            <TableBody
-              ref={bodyRef}
-              rows={rows}
-              selectedContactId={selectedContactId}
-              onOpenContact={onOpenContact}
-            />
+            <ScrollingColumnsProvider
+              geometry={geometry}
+              scrollOffset={scroll.offset}
+            >
+              <TableBody
+                ref={bodyRef}
+                rows={rows}
+                selectedContactId={selectedContactId}
+                onOpenContact={onOpenContact}
+              />
+            </ScrollingColumnsProvider>
           </View>
         </Animated.ScrollView>
         {geometry.pinnedWidth > 0 && (

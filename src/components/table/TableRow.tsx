@@ -12,6 +12,7 @@ import { PinnedCells } from './PinnedCells';
 import { useRowEnvironment } from './RowContext';
 import { ScrollingCells } from './ScrollingCells';
 import { SkeletonRow } from './SkeletonRow';
+import { useIsRowSettled } from './useIsRowSettled';
 import type { KeyEvent, RowKeyHandlers } from './useRowKeyboard';
 
 /** A touch that turns into a scroll within this time does not flash the row. */
@@ -44,6 +45,7 @@ export const TableRow = memo(function TableRowComponent({
     ),
     () => rowCache.getContact(contactId),
   );
+  const isSettled = useIsRowSettled(contactId);
   const [isHovered, setIsHovered] = useState(false);
   const [isPressed, setIsPressed] = useState(false);
   const pressProps = useMemo(
@@ -93,7 +95,7 @@ export const TableRow = memo(function TableRowComponent({
           <View testID="selected-row" style={styles.selectionBar} />
         )}
       </Animated.View>
-      <ScrollingCells contact={contact} />
+      <ScrollingCells contact={contact} isSettled={isSettled} />
       {(isHovered || isPressed) && (
         <View
           style={[
