@@ -6,8 +6,12 @@ import { createTestList, TestList } from '../../../dev/testing/TestList';
 import type { Contact } from '../../domain/contact';
 import type { RecordWrite } from '../../domain/record';
 import { createMembershipWrite } from '../../domain/recordWrites';
-import { getListSummaries } from '../../repositories/ListRepository';
+import {
+  getListSchema,
+  getListSummaries,
+} from '../../repositories/ListRepository';
 import { setContactsMarked } from '../contacts/MarkContactsUseCase';
+import { restoreList } from '../lists/EditListUseCases';
 import { undoImport } from './UndoImportUseCase';
 
 const CSV =
@@ -64,11 +68,22 @@ test('undo removes the memberships of a group card', async () => {
   expect(await getLiveRecords()).toEqual(recordsBefore);
 });
 
-test('undo removes a list that the import created', async () => {
+test('undo moves a list that the import created to Recently deleted', async () => {
   await undoImport(list.services, await importText('people.csv', CSV));
-  expect(await getListSummaries(list.services.database)).toMatchObject([
+  const lists = await getListSummaries(list.services.database);
+  expect(lists.filter(({ deletedAt }) => deletedAt === null)).toMatchObject([
     { name: 'Work' },
   ]);
+});
+
+test('a list restored after undo has the fields that contacts from another device use', async () => {
+  const summary = await importText('people.csv', CSV);
+  const listId = summary.listId ?? '';
+  await undoImport(list.services, summary);
+  await restoreList(list.services, listId);
+  expect(await getListSchema(list.services.database, listId)).toMatchObject({
+    customFields: [{ name: 'Size' }, { name: 'Hobby' }],
+  });
 });
 
 test.each<[string, (contact: Contact) => RecordWrite]>([

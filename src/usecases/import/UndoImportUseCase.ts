@@ -2,13 +2,11 @@ import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 import type { RecordTransaction } from '../../database/RecordTransaction';
 import type { Contact } from '../../domain/contact';
-import { WIDTH_CLASSES } from '../../domain/layout';
 import { reportProgress, TaskControl } from '../../domain/progress';
 import type { RecordWrite } from '../../domain/record';
 import {
   createMarkWrite,
   createMembershipWrite,
-  getLayoutId,
 } from '../../domain/recordWrites';
 import { getContacts } from '../../repositories/ContactRepository';
 import {
@@ -44,39 +42,33 @@ function createRemovalWrites({
   ];
 }
 
-function createListRemovalWrites(listId: string): RecordWrite[] {
-  return [
-    { type: 'contact_list', id: listId, payload: null },
-    ...WIDTH_CLASSES.map(
-      (widthClass): RecordWrite => ({
-        type: 'list_layout',
-        id: getLayoutId(listId, widthClass),
-        payload: null,
-      }),
-    ),
-  ];
-}
-
-/** Removes the groups, fields and list that the import created and nothing uses. */
+/**
+ * Removes the groups and fields that the import created and nothing uses. An emptied new list moves to
+ * Recently deleted with all of them instead, because another device can have added contacts to it.
+ */
 async function removeUnusedSchema(
   transaction: RecordTransaction,
   listId: string,
   receipt: ImportReceipt,
+  deletedAt: number,
 ): Promise<void> {
+  if (receipt.isNewList && !(await hasAnyContact(transaction, listId))) {
+    await transaction.write([
+      { type: 'contact_list', id: listId, patch: { deletedAt } },
+    ]);
+    return;
+  }
   const groupIds = await getUnusedGroupIds(transaction, receipt.groupIds);
   const fieldIds = await getUnusedFieldIds(
     transaction,
     listId,
     receipt.fieldIds,
   );
-  const isListRemoved =
-    receipt.isNewList && !(await hasAnyContact(transaction, listId));
   await transaction.write([
     ...groupIds.map(id => ({ type: 'group', id, payload: null } as const)),
     ...fieldIds.map(
       id => ({ type: 'custom_field', id, payload: null } as const),
     ),
-    ...(isListRemoved ? createListRemovalWrites(listId) : []),
   ]);
 }
 
@@ -112,7 +104,12 @@ export async function undoImport(
     });
   }
   await services.records.runTransaction(transaction =>
-    removeUnusedSchema(transaction, listId, receipt),
+    removeUnusedSchema(
+      transaction,
+      listId,
+      receipt,
+      services.adapters.clock.now(),
+    ),
   );
   return result;
 }
