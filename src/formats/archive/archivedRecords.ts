@@ -1,5 +1,6 @@
 // The elements of an archive's pages. See docs/formats.md.
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import uniq from 'lodash/uniq';
 import { z } from 'zod';
 import {
   Contact,
@@ -117,7 +118,7 @@ export function createContactRecords(
     const payload = Object.assign(content, { contactId, order });
     records.push({ type: 'contact_method', id: '', payload });
   });
-  for (const groupId of contact.groupIds) {
+  for (const groupId of uniq(contact.groupIds)) {
     const payload = { groupId, contactId };
     records.push({ type: 'group_membership', id: '', payload });
   }

@@ -66,22 +66,20 @@ async function writePages(
   control: TaskControl,
 ): Promise<void> {
   const now = adapters.clock.now();
-  const writeCopies = (sourceRecords: ListChildRecord[]) =>
-    records.write(sourceRecords.map(record => remapper.remapRecord(record)));
+  const remapRecord = (record: ListChildRecord) => remapper.remapRecord(record);
 
   for (let number = 1; number <= definitionPageCount; number += 1) {
     const { elements } = await archive.readPage('definitions', number);
-    await writeCopies(elements.map(parseDefinition));
+    await records.write(elements.map(parseDefinition).map(remapRecord));
   }
   for (let number = 1; number <= contactPageCount; number += 1) {
     reportProgress(control, number - 1, contactPageCount);
     const { elements } = await archive.readPage('contacts', number);
-    // `validateArchive` has checked this page, and its CRC shows that it is unchanged.
-    await writeCopies(
-      (elements as ArchivedContact[]).flatMap(contact =>
-        createContactRecords(renewRetention(contact, now)),
-      ),
-    );
+    // `validateArchive` has checked this page and that no id occurs twice. Its CRC shows that it is unchanged.
+    const writes = (elements as ArchivedContact[])
+      .flatMap(contact => createContactRecords(renewRetention(contact, now)))
+      .map(remapRecord);
+    await records.runTransaction(transaction => transaction.insert(writes));
   }
 }
 
