@@ -27,7 +27,8 @@ export function isCellEmpty(column: CsvColumn, cell: string): boolean {
 
 /** Adds the samples of one record to `columns`, and a column for each cell past the last header. */
 export function collectSamples(columns: CsvColumn[], cells: string[]): void {
-  cells.forEach((cell, index) => {
+  for (let index = 0; index < cells.length; index += 1) {
+    const cell = cells[index];
     while (cell !== '' && columns.length <= index) {
       columns.push(createColumn('', columns.length));
     }
@@ -40,5 +41,5 @@ export function collectSamples(columns: CsvColumn[], cells: string[]): void {
     ) {
       column.samples.push(cell);
     }
-  });
+  }
 }

@@ -59,19 +59,25 @@ function listMethodHeaders(kind: MethodKind, methodCount: number): string[] {
 
 function addMethodCells(
   cells: CsvCell[],
-  contact: Contact,
+  { methods }: Contact,
   kind: MethodKind,
   methodCount: number,
 ): void {
   const parts = TEXT_PARTS_BY_KIND[kind];
   const endIndex = cells.length + methodCount * (parts.length + 1);
-  for (const method of contact.methods) {
-    if (method.kind === kind) {
-      for (const part of parts) {
-        cells.push(method[part]);
-      }
-      cells.push(method.preferred ? 'Yes' : '');
+  for (let index = 0; index < methods.length; index += 1) {
+    const method = methods[index];
+    if (method.kind !== kind) {
+      continue;
     }
+    // The order is that of `TEXT_PARTS_BY_KIND`.
+    if (kind === 'address') {
+      const { street, city, region, postcode, country } = method;
+      cells.push(street, city, region, postcode, country);
+    } else {
+      cells.push(method.value);
+    }
+    cells.push(method.label, method.preferred ? 'Yes' : '');
   }
   // A sync can add a method after the header is written.
   if (cells.length > endIndex) {

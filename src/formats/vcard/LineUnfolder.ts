@@ -31,10 +31,11 @@ function joinSoftBreaks(text: string): string {
 }
 
 function unfoldLines(text: string): string {
-  return joinSoftBreaks(text)
+  const lines = joinSoftBreaks(text)
     .replaceAll('\n\n', '\n')
-    .replaceAll('\n ', '')
-    .replaceAll('\n\t', '');
+    .replaceAll('\n ', '');
+  // A search for one character is much faster than one that stops at every line feed.
+  return lines.includes('\t') ? lines.replaceAll('\n\t', '') : lines;
 }
 
 /** Returns the index of the last line of `lines` that cannot continue the line before it, or -1. */

@@ -25,7 +25,7 @@ const MAX_CACHED_HEADS = 2000;
 /** Turns unfolded lines into properties. */
 export class PropertyDecoder {
   hasUndecodableText = false;
-  private readonly heads = new Map<string, PropertyHead | null>();
+  private readonly heads = new Map<string, PropertyHead>();
 
   /** `encoding` is that of the byte strings that it receives, or null when it receives text. */
   constructor(private readonly encoding: string | null) {}
@@ -41,15 +41,16 @@ export class PropertyDecoder {
     const properties: Property[] = [];
     let rawLineList: string[] | undefined;
     for (let index = 0; index < lines.length; index += 1) {
-      if (lines[index] === '') {
+      const line = lines[index];
+      if (line === '') {
         continue;
       }
-      let property = this.parseLine(lines[index]);
+      let property = this.parseLine(line);
       if (property.head?.hasOwnEncoding) {
         rawLineList ??= rawLines.split('\n');
         property = this.decodeDeclaredLine(rawLineList[index], property.head);
       } else if (hasReplacements) {
-        this.checkText(lines[index]);
+        this.checkText(line);
       }
       properties.push(property);
     }
@@ -57,14 +58,19 @@ export class PropertyDecoder {
   }
 
   private parseLine(line: string): Property {
+    const colonIndex = line.indexOf(':');
+    const cachedHead =
+      colonIndex > 0 ? this.heads.get(line.slice(0, colonIndex)) : undefined;
+    if (cachedHead !== undefined) {
+      return { head: cachedHead, value: line.slice(colonIndex + 1) };
+    }
     const separatorIndex = findValueSeparator(line);
     const headText = separatorIndex < 0 ? '' : line.slice(0, separatorIndex);
-    let head = this.heads.get(headText);
-    if (head === undefined) {
-      head = parsePropertyHead(headText);
-      if (this.heads.size < MAX_CACHED_HEADS) {
-        this.heads.set(headText, head);
-      }
+    const head = parsePropertyHead(headText);
+    // With an open quote, the same text can start a longer head in another line.
+    const hasOpenQuote = headText.split('"').length % 2 === 0;
+    if (head && !hasOpenQuote && this.heads.size < MAX_CACHED_HEADS) {
+      this.heads.set(headText, head);
     }
     return { head, value: head ? line.slice(separatorIndex + 1) : line };
   }

@@ -200,3 +200,10 @@ describe('mutated input', () => {
     },
   );
 });
+
+test('an open quote in one line does not affect a quoted colon in the next', () => {
+  const text = createCard('Reed\nTEL;X="a:1\nTEL;X="a:b":2');
+  expect(readRecords(text)).toMatchObject([
+    { methods: [{ value: '1' }, { value: '2' }] },
+  ]);
+});

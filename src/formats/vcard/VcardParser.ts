@@ -21,6 +21,13 @@ const MAX_PROPERTY_COUNT = 50_000;
 /** Properties whose value some writers continue on the next line without a fold. */
 const MULTILINE_PROPERTY = /^(NOTE|LABEL|PHOTO|LOGO|SOUND|KEY|X-CUSTOM\d)$/;
 
+function isBoundary(name: string, value: string): boolean {
+  return (
+    (name === 'BEGIN' || name === 'END') &&
+    (value === 'VCARD' || /^ ?VCARD/i.test(value))
+  );
+}
+
 function addProperty(card: Card, property: Property): void {
   const { head, value } = property;
   const { properties } = card;
@@ -34,6 +41,8 @@ function addProperty(card: Card, property: Property): void {
     } else {
       properties.push(property);
     }
+  } else if (!head.isStructural) {
+    properties.push(property);
   } else if (head.name === 'VERSION') {
     card.isLegacy = value.trim() === '2.1';
   } else if (head.name === 'X-ABLABEL' && head.group !== '') {
@@ -89,24 +98,21 @@ export class VcardParser {
     const properties = this.propertyDecoder?.decodeLines(lines) ?? [];
     for (let index = 0; index < properties.length; index += 1) {
       const property = properties[index];
-      const name = property.head?.name;
-      if (
-        (name === 'BEGIN' || name === 'END') &&
-        /^ ?VCARD/i.test(property.value)
-      ) {
-        this.readBoundary(name, property.value);
+      const { head, value } = property;
+      if (head?.isStructural && isBoundary(head.name, value)) {
+        this.readBoundary(head.name, value);
       } else if (this.card) {
         addProperty(this.card, property);
       }
     }
   }
 
-  private readBoundary(name: 'BEGIN' | 'END', value: string): void {
+  private readBoundary(name: string, value: string): void {
     if (name === 'END') {
       this.finishCard(null);
     }
     // Joined files can lack the line break between two cards.
-    if (name === 'BEGIN' || /BEGIN:VCARD/i.test(value)) {
+    if (name === 'BEGIN' || (value !== 'VCARD' && /BEGIN:VCARD/i.test(value))) {
       this.startCard();
     }
   }

@@ -1,3 +1,4 @@
+import type { MethodKind } from '../../domain/method';
 import { getTypeLabel } from './methodLabels';
 
 /** The part of a content line before its value. Cards repeat heads, so parsed ones are shared. */
@@ -6,6 +7,10 @@ export interface PropertyHead {
   group: string;
   /** In upper case. */
   name: string;
+  /** True for a property that says how to read the others, such as BEGIN or VERSION. */
+  isStructural: boolean;
+  /** Undefined for a property that is no contact method. */
+  methodKind: MethodKind | undefined;
   /** The label that TYPE, or the bare parameters of version 2.1, express. */
   typeLabel: string;
   /** The other parameters, by upper-case name. */
@@ -17,6 +22,14 @@ export interface PropertyHead {
   preference: number;
 }
 
+const STRUCTURAL_NAMES = ['BEGIN', 'END', 'VERSION', 'X-ABLABEL'];
+const KINDS_BY_PROPERTY = new Map<string, MethodKind>([
+  ['TEL', 'phone'],
+  ['EMAIL', 'email'],
+  ['URL', 'url'],
+  ['ADR', 'address'],
+  ['LABEL', 'address'],
+]);
 const PROPERTY_NAME = /^(?:([\w-]+)\.)?([a-z][\w-]*)$/i;
 const PARAMETER = /(?:"[^"]*"|[^;])+/g;
 const ENCODING_TYPE = /^(QUOTED-PRINTABLE|BASE64|B|[78]BIT)$/i;
@@ -79,10 +92,13 @@ export function parsePropertyHead(text: string): PropertyHead | null {
     }
   }
   const transferEncoding = getTransferEncoding(parameters.get('ENCODING'));
+  const propertyName = nameMatch[2].toUpperCase();
   const isPreferred = types.some(type => type.toUpperCase() === 'PREF');
   return {
     group: nameMatch[1]?.toUpperCase() ?? '',
-    name: nameMatch[2].toUpperCase(),
+    name: propertyName,
+    isStructural: STRUCTURAL_NAMES.includes(propertyName),
+    methodKind: KINDS_BY_PROPERTY.get(propertyName),
     typeLabel: getTypeLabel(types),
     parameters,
     transferEncoding,

@@ -84,11 +84,14 @@ function normalizeUid(text: string): string {
   return text.toLowerCase().replace(/^urn:uuid:/, '');
 }
 
-/** Returns the X-ABLabel of each property group. */
+/** Returns the X-ABLabel of each property group, or null when the card has none. */
 function readCustomLabels({
   labelProperties,
   isLegacy,
-}: Card): Map<string, string> {
+}: Card): Map<string, string> | null {
+  if (labelProperties.length === 0) {
+    return null;
+  }
   const labels = new Map<string, string>();
   for (const { group, value } of labelProperties) {
     labels.set(group, unwrapAppleLabel(unescapeValue(value, isLegacy)));
@@ -111,20 +114,17 @@ export function readCard(card: Card): ImportRecord {
       addDetail(contact, '', value);
       continue;
     }
+    if (head.methodKind !== undefined) {
+      const customLabel = customLabels?.get(head.group);
+      methodProperties.push({
+        kind: head.methodKind,
+        head,
+        value,
+        customLabel,
+      });
+      continue;
+    }
     switch (head.name) {
-      case 'TEL':
-      case 'EMAIL':
-      case 'ADR':
-      case 'URL':
-      case 'LABEL':
-        methodProperties.push({
-          head,
-          value,
-          customLabel: customLabels.get(head.group),
-        });
-        break;
-      case FIELD_PROPERTY:
-        break;
       case 'N':
         readName(contact, splitValue(value, ';', isLegacy));
         break;
@@ -168,6 +168,8 @@ export function readCard(card: Card): ImportRecord {
       case 'X-ADDRESSBOOKSERVER-MEMBER':
         memberUids.push(normalizeUid(unescapeValue(value, isLegacy)));
         break;
+      case FIELD_PROPERTY:
+        break;
       case RICH_NOTES_PROPERTY:
         contact.richNotes = unescapeValue(value, isLegacy);
         break;
@@ -179,7 +181,7 @@ export function readCard(card: Card): ImportRecord {
           contact,
           head,
           value,
-          customLabels.get(head.group),
+          customLabels?.get(head.group),
           isLegacy,
         );
     }

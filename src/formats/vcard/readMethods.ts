@@ -1,8 +1,4 @@
-import {
-  createMethodContent,
-  MethodContent,
-  MethodKind,
-} from '../../domain/method';
+import type { MethodContent, MethodKind } from '../../domain/method';
 import { joinParts } from '../../domain/text';
 import { addMethod } from '../records/addValues';
 import type { ImportedContact } from '../records/ImportRecord';
@@ -11,19 +7,12 @@ import type { PropertyHead } from './propertyHead';
 import { splitValue, unescapeValue } from './valueText';
 
 export interface MethodProperty {
+  kind: MethodKind;
   head: PropertyHead;
   value: string;
   /** The X-ABLabel of the property's group. */
   customLabel: string | undefined;
 }
-
-const KINDS_BY_PROPERTY: Record<string, MethodKind> = {
-  TEL: 'phone',
-  EMAIL: 'email',
-  URL: 'url',
-  ADR: 'address',
-  LABEL: 'address',
-};
 
 function readAddress(
   method: MethodContent,
@@ -55,19 +44,29 @@ function readAddress(
 }
 
 function readMethod(property: MethodProperty, isLegacy: boolean) {
-  const { head, value, customLabel } = property;
-  const method = createMethodContent(KINDS_BY_PROPERTY[head.name]);
-  method.label = customLabel ?? head.typeLabel;
-  if (head.name === 'ADR') {
-    readAddress(method, property, isLegacy);
-  } else if (head.name === 'LABEL') {
-    method.street = unescapeValue(value, isLegacy);
-  } else {
+  const { kind, head, value, customLabel } = property;
+  // Without a JIT, a literal is several times faster than the defaults of `createMethodContent`.
+  const method: MethodContent = {
+    kind,
+    label: customLabel ?? head.typeLabel,
+    value: '',
+    street: '',
+    city: '',
+    region: '',
+    postcode: '',
+    country: '',
+    preferred: false,
+  };
+  if (kind !== 'address') {
     const text = unescapeValue(value, isLegacy);
     method.value =
-      head.name !== 'URL' && text.includes(':')
+      kind !== 'url' && text.includes(':')
         ? text.replace(/^(tel|mailto):/i, '')
         : text;
+  } else if (head.name === 'ADR') {
+    readAddress(method, property, isLegacy);
+  } else {
+    method.street = unescapeValue(value, isLegacy);
   }
   return method;
 }
@@ -82,6 +81,21 @@ function isSameAddress(address: MethodContent, formatted: MethodContent) {
   );
 }
 
+/** Returns the lowest preference of each property name that has one, or null when none has. */
+function findBestPreferences(
+  properties: MethodProperty[],
+): Record<string, number | undefined> | null {
+  let bestPreferences: Record<string, number | undefined> | null = null;
+  for (let index = 0; index < properties.length; index += 1) {
+    const { name, preference } = properties[index].head;
+    if (preference < (bestPreferences?.[name] ?? Infinity)) {
+      bestPreferences ??= {};
+      bestPreferences[name] = preference;
+    }
+  }
+  return bestPreferences;
+}
+
 /** Adds the TEL, EMAIL, URL, ADR and LABEL `properties` of one card. */
 export function readMethods(
   contact: ImportedContact,
@@ -89,26 +103,20 @@ export function readMethods(
   isLegacy: boolean,
 ): void {
   const formattedAddresses: MethodContent[] = [];
-  const bestPreferences: Record<string, number | undefined> = {};
-  for (let index = 0; index < properties.length; index += 1) {
-    const { name, preference } = properties[index].head;
-    if (preference < (bestPreferences[name] ?? Infinity)) {
-      bestPreferences[name] = preference;
-    }
-  }
+  const bestPreferences = findBestPreferences(properties);
   for (let index = 0; index < properties.length; index += 1) {
     const { name, preference } = properties[index].head;
     const method = readMethod(properties[index], isLegacy);
-    method.preferred = preference === bestPreferences[name];
+    method.preferred = preference === bestPreferences?.[name];
     if (name === 'LABEL') {
       formattedAddresses.push(method);
     } else {
       addMethod(contact, method);
     }
   }
-  for (const formatted of formattedAddresses) {
+  formattedAddresses.forEach(formatted => {
     if (!contact.methods.some(method => isSameAddress(method, formatted))) {
       addMethod(contact, formatted);
     }
-  }
+  });
 }

@@ -59,13 +59,15 @@ export function splitValue(
   separator: ';' | ',',
   isLegacy: boolean,
 ): string[] {
+  if (!value.includes(separator)) {
+    return [unescapeValue(value, isLegacy)];
+  }
   if (!value.includes('\\')) {
     const parts = value.split(separator);
-    const isPadded =
-      value.includes(` ${separator}`) ||
-      value.includes(`${separator} `) ||
-      value.trim() !== value;
-    return isPadded ? parts.map(part => part.trim()) : parts;
+    for (let index = 0; index < parts.length; index += 1) {
+      parts[index] &&= parts[index].trim();
+    }
+    return parts;
   }
   const components: string[] = [];
   let startIndex = 0;

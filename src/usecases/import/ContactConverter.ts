@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import uniq from 'lodash/uniq';
 import type { ContactContent } from '../../domain/contact';
 import type { CustomValue, CustomValues } from '../../domain/customField';
 import { hasChoices } from '../../domain/fieldDraft';
@@ -41,7 +42,7 @@ function formatNoteLine({ label, text }: LabelledText): string {
 
 /** Returns the Markdown of the record's own notes, followed by its details and rejected values. */
 function composeNotes(contact: ImportedContact): string {
-  const plainNotes = [...new Set(contact.notes)].filter(Boolean).join('\n\n');
+  const plainNotes = uniq(contact.notes).filter(Boolean).join('\n\n');
   const isRichCurrent =
     contact.richNotes !== '' &&
     (plainNotes === '' ||
@@ -89,7 +90,7 @@ export class ContactConverter {
       custom,
       systemContactId: contact.systemContactId,
       methods: contact.methods,
-      groupIds: [...new Set(groupIds)],
+      groupIds: uniq(groupIds),
     };
   }
 

@@ -94,7 +94,9 @@ async function previewVcard(
     if (record?.type === 'contact' && hasRequiredName(record)) {
       sampleContacts.push(record);
     }
-    for (const { head, value } of card.properties) {
+    const { properties } = card;
+    for (let index = 0; index < properties.length; index += 1) {
+      const { head, value } = properties[index];
       hasBirthdays ||= head?.name === 'BDAY';
       if (head?.name === FIELD_PROPERTY || head?.name === VALUE_PROPERTY) {
         const { field } = readFieldProperty(head, value);
@@ -208,12 +210,7 @@ export async function previewFile(
     case 'vcard':
       return previewVcard(files, { file, encoding }, control);
     case 'csv':
-      return previewCsv(
-        files,
-        { file, encoding },
-
-        control,
-      );
+      return previewCsv(files, { file, encoding }, control);
     case 'undecodable':
       return { format: kind, file, encoding };
     default:
