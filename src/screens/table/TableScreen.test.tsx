@@ -37,11 +37,10 @@ async function getStoredColumns({ services, listId }: TestList) {
   return settings.filter(setting => setting.visible);
 }
 
-function runHeaderAction(label: string, actionName: string) {
-  fireEvent(
-    screen.getByRole('button', { name: label }),
-    'accessibilityAction',
-    { nativeEvent: { actionName } },
+async function runHeaderAction(label: string, actionName: string) {
+  const header = screen.getByRole('button', { name: label });
+  await act(async () =>
+    fireEvent(header, 'accessibilityAction', { nativeEvent: { actionName } }),
   );
 }
 
@@ -177,7 +176,7 @@ describe('columns', () => {
   it('limits a dragged edge to 600 pt', async () => {
     const list = await renderOneContact();
 
-    act(() =>
+    await act(async () =>
       fireGestureHandler(getByGestureTestId('resize-column-Name'), [
         { state: State.BEGAN, absoluteX: 0 },
         { state: State.ACTIVE, absoluteX: 10 },
@@ -193,7 +192,7 @@ describe('columns', () => {
   it('moves a column by its accessibility action', async () => {
     const list = await renderOneContact();
 
-    runHeaderAction('Company', 'moveLeft');
+    await runHeaderAction('Company', 'moveLeft');
 
     await waitFor(async () =>
       expect((await getStoredColumns(list))[0]?.fieldKey).toBe('company'),
@@ -203,7 +202,7 @@ describe('columns', () => {
   it('widens a column by its accessibility action', async () => {
     const list = await renderOneContact();
 
-    runHeaderAction('Company', 'widen');
+    await runHeaderAction('Company', 'widen');
 
     await waitFor(async () =>
       expect((await getStoredColumns(list))[1]?.width).toBe(210),
@@ -213,7 +212,7 @@ describe('columns', () => {
   it('leaves the layouts of the other width classes alone', async () => {
     const list = await renderOneContact();
 
-    runHeaderAction('Company', 'widen');
+    await runHeaderAction('Company', 'widen');
     await waitFor(async () =>
       expect(await getStoredColumns(list)).not.toEqual([]),
     );
