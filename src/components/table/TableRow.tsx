@@ -5,11 +5,12 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { createThemedStyles } from '../../theme';
 import { PinnedCells } from './PinnedCells';
 import { useRowEnvironment } from './RowContext';
+import { RowFrame } from './RowFrame';
 import { ScrollingCells } from './ScrollingCells';
 import { SkeletonRow } from './SkeletonRow';
 import { useIsRowSettled } from './useIsRowSettled';
@@ -46,7 +47,6 @@ export const TableRow = memo(function TableRowComponent({
     () => rowCache.getContact(contactId),
   );
   const isSettled = useIsRowSettled(contactId);
-  const [isHovered, setIsHovered] = useState(false);
   const [isPressed, setIsPressed] = useState(false);
   const pressProps = useMemo(
     () => ({
@@ -70,15 +70,9 @@ export const TableRow = memo(function TableRowComponent({
     contact.marked && styles.marked,
   ];
   return (
-    <Pressable
+    <RowFrame
       {...pressProps}
-      role="row"
-      accessible={false}
-      tabIndex={-1}
-      onPointerEnter={event =>
-        setIsHovered(event.nativeEvent.pointerType === 'mouse')
-      }
-      onPointerLeave={() => setIsHovered(false)}
+      isPressed={isPressed}
       style={[styles.row, fillStyle, { height: rowHeight }]}
     >
       <Animated.View
@@ -96,16 +90,7 @@ export const TableRow = memo(function TableRowComponent({
         )}
       </Animated.View>
       <ScrollingCells contact={contact} isSettled={isSettled} />
-      {(isHovered || isPressed) && (
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            styles.tint,
-            isPressed && styles.pressedTint,
-          ]}
-        />
-      )}
-    </Pressable>
+    </RowFrame>
   );
 });
 
@@ -129,6 +114,4 @@ const useStyles = createThemedStyles(({ colors, sizes }) => ({
     width: 3,
     backgroundColor: colors.accent,
   },
-  tint: { zIndex: 2, pointerEvents: 'none', backgroundColor: colors.hover },
-  pressedTint: { backgroundColor: colors.pressed },
 }));

@@ -32,9 +32,13 @@ export function Avatar({
     backgroundColor: tint.fill,
   };
   const textStyle = { color: tint.text, fontSize: Math.round(size * 0.39) };
+  const hasPhoto = !!photoUri && photoUri !== failedUri;
   return (
-    <View aria-hidden style={[styles.frame, frameStyle]}>
-      {photoUri && photoUri !== failedUri ? (
+    <View
+      aria-hidden
+      style={[styles.frame, frameStyle, hasPhoto && styles.clip]}
+    >
+      {hasPhoto ? (
         <Image
           source={{ uri: photoUri }}
           onError={() => setFailedUri(photoUri)}
@@ -56,6 +60,8 @@ export function Avatar({
 }
 
 const useStyles = createThemedStyles(({ fontWeights }) => ({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  // A rounded clip is costly to paint, and only a photo needs it.
+  clip: { overflow: 'hidden' },
   initials: { fontWeight: fontWeights.semibold },
 }));
