@@ -37,7 +37,7 @@ const FAILURES_BY_STATUS: Record<number, ApiFailure> = {
   504: 'timeout',
 };
 
-function convertError(error: unknown): unknown {
+function convertError(error: unknown, hasTimeoutElapsed: boolean): unknown {
   if (axios.isCancel(error)) {
     return new ApiError('cancelled', 'the request was cancelled');
   }
@@ -49,7 +49,9 @@ function convertError(error: unknown): unknown {
   }
   // A connection that breaks during the body leaves a response with a success status.
   if (!error.response || error.response.status < 300) {
-    return new ApiError('unreachable', error.message);
+    // React Native on Android reports OkHttp's call timeout as a network error.
+    const failure = hasTimeoutElapsed ? 'timeout' : 'unreachable';
+    return new ApiError(failure, error.message);
   }
   const { status, data } = error.response;
   const body = apiErrorSchema.safeParse(data).data;
@@ -65,18 +67,17 @@ function convertError(error: unknown): unknown {
 /** The routes of one server. Each method rejects with an `ApiError`. */
 export class ApiClient {
   private readonly http: AxiosInstance;
+  private readonly timeoutMs: number;
 
   constructor({ serverUrl, token, timeoutMs, signal }: ApiClientOptions) {
+    this.timeoutMs = timeoutMs ?? REQUEST_TIMEOUT_MS;
     this.http = axios.create({
       baseURL: serverUrl,
       headers: token ? { Authorization: `Bearer ${token}` } : {},
-      timeout: timeoutMs ?? REQUEST_TIMEOUT_MS,
+      timeout: this.timeoutMs,
       transitional: { clarifyTimeoutError: true },
       signal,
     });
-    this.http.interceptors.response.use(undefined, error =>
-      Promise.reject(convertError(error)),
-    );
   }
 
   requestCode(data: ApiSchemas['SignInCodeRequest']) {
@@ -88,11 +89,14 @@ export class ApiClient {
   }
 
   async signOut(): Promise<void> {
-    await this.http.post('/auth/sign-out');
+    await this.sendRequest({ method: 'post', url: '/auth/sign-out' });
   }
 
   async deleteAccount(): Promise<void> {
-    const { status } = await this.http.delete('/account');
+    const { status } = await this.sendRequest({
+      method: 'delete',
+      url: '/account',
+    });
     if (status !== 204) {
       throw new ApiError('invalid_response', `/account returned ${status}`);
     }
@@ -122,10 +126,20 @@ export class ApiClient {
 
   /** Returns the JPEG as base64. */
   async downloadPhoto(hash: string): Promise<string> {
-    const { data } = await this.http.get<ArrayBuffer>(`/photos/${hash}`, {
+    const { data } = await this.sendRequest<ArrayBuffer>({
+      url: `/photos/${hash}`,
       responseType: 'arraybuffer',
     });
     return toBase64(new Uint8Array(data));
+  }
+
+  private async sendRequest<Body>(config: AxiosRequestConfig) {
+    const startedAt = Date.now();
+    try {
+      return await this.http.request<Body>(config);
+    } catch (error) {
+      throw convertError(error, Date.now() - startedAt >= this.timeoutMs);
+    }
   }
 
   private async requestJson<Body>(
@@ -134,7 +148,7 @@ export class ApiClient {
     url: string,
     config: AxiosRequestConfig,
   ): Promise<Body> {
-    const { data } = await this.http.request({ ...config, method, url });
+    const { data } = await this.sendRequest({ ...config, method, url });
     const result = schema.safeParse(data);
     if (!result.success) {
       const [{ path, message }] = result.error.issues;
