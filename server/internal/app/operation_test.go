@@ -82,6 +82,18 @@ func TestSignInIsUnavailableWithoutRedisAndUsesNoQuota(t *testing.T) {
 	}
 }
 
+func TestRequestWithoutRedisKeepsThePreviousCode(t *testing.T) {
+	redis := miniredis.RunT(t)
+	client := startServer(t, func(f *fixture) { f.settings.RedisURL = "redis://" + redis.Addr() }).newClient()
+	code := client.receiveCode(aliceEmail)
+
+	redis.SetError("ERR unavailable")
+	require.Equal(t, http.StatusServiceUnavailable, client.requestCode(aliceEmail).status)
+	redis.SetError("")
+
+	assert.Equal(t, http.StatusOK, client.verifyCode(aliceEmail, code).status)
+}
+
 func TestCleanupRunsOnItsSchedule(t *testing.T) {
 	server := startServer(t, func(f *fixture) { f.options.CleanupInterval = time.Second })
 	server.signIn(aliceEmail)

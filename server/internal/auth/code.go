@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
 
@@ -45,11 +46,40 @@ func (s *Service) RequestCode(ctx context.Context, emailInput, clientIP string) 
 	}
 
 	request := signInCode{Email: email, RequestID: uuid.New(), ExpiresAt: s.Now().Add(CodeLifetime)}
-	if err := s.DB.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&request).Error; err != nil {
+	previous, err := s.replaceCode(ctx, request)
+	if err != nil {
 		return fmt.Errorf("store the code request: %w", err)
 	}
 	if err := s.Queue.EnqueueSignInMail(ctx, request.RequestID); err != nil {
-		return errors.Join(ErrMailUnavailable, err, s.refundQuotas(ctx, quotas))
+		// The client may have disconnected while Redis timed out.
+		ctx := context.WithoutCancel(ctx)
+		return errors.Join(ErrMailUnavailable, err, s.restoreCode(ctx, request, previous), s.refundQuotas(ctx, quotas))
+	}
+	return nil
+}
+
+// replaceCode stores request and returns the code that it replaced, or a zero value.
+func (s *Service) replaceCode(ctx context.Context, request signInCode) (previous signInCode, err error) {
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// The lock keeps a code that is being consumed from being returned and then restored.
+		err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Find(&previous, "email = ?", request.Email).Error
+		if err != nil {
+			return err
+		}
+		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&request).Error
+	})
+	return previous, err
+}
+
+// restoreCode puts previous back, with its attempt count, unless request was replaced or has a code.
+func (s *Service) restoreCode(ctx context.Context, request, previous signInCode) error {
+	if previous.Email == "" {
+		return nil
+	}
+	err := s.DB.WithContext(ctx).Model(&signInCode{}).
+		Where("request_id = ? AND code_hash IS NULL", request.RequestID).Select("*").Updates(previous).Error
+	if err != nil {
+		return fmt.Errorf("restore the previous code: %w", err)
 	}
 	return nil
 }
