@@ -15,6 +15,8 @@ export interface StoredPhoto {
 /** Contact photos: downscaled JPEG files in app storage, named by their SHA-256, which is their `photoRef`. */
 export class PhotoStore {
   private readonly directory: string;
+  /** The photos that were added or claimed since the start, which the cleanup must not remove. */
+  private readonly claimedRefs = new Set<string>();
   private readonly listeners = new Set<(photoRef: string) => void>();
 
   constructor(
@@ -50,8 +52,20 @@ export class PhotoStore {
     }));
   }
 
+  /** Like `hasPhoto`, and keeps the file until the next start. Use it before referencing a stored photo. */
+  claimPhoto(photoRef: string): Promise<boolean> {
+    this.claimedRefs.add(photoRef);
+    return this.hasPhoto(photoRef);
+  }
+
   removePhoto(photoRef: string): Promise<void> {
     return this.files.removePath(this.getPath(photoRef));
+  }
+
+  async removeUnclaimedPhoto(photoRef: string): Promise<void> {
+    if (!this.claimedRefs.has(photoRef)) {
+      await this.removePhoto(photoRef);
+    }
   }
 
   /** Downscales the image at the path or URI `source`, stores it and returns its `photoRef`. */
@@ -108,7 +122,7 @@ export class PhotoStore {
   }
 
   private async moveIntoStore(path: string, photoRef: string): Promise<string> {
-    if (await this.hasPhoto(photoRef)) {
+    if (await this.claimPhoto(photoRef)) {
       await this.files.removePath(path);
     } else {
       await this.files.moveFile(path, this.getPath(photoRef));

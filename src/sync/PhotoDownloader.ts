@@ -61,7 +61,7 @@ export class PhotoDownloader {
     this.queuedRefs.delete(photoRef);
     try {
       const isStored =
-        (await photos.hasPhoto(photoRef)) ||
+        (await photos.claimPhoto(photoRef)) ||
         (await photos.addVerifiedPhoto(
           photoRef,
           await this.api.downloadPhoto(photoRef),

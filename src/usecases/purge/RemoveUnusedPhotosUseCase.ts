@@ -30,7 +30,7 @@ export async function removeUnusedPhotos(services: Services): Promise<void> {
     ]);
     for (const { photoRef } of oldPhotos) {
       if (!referencedRefs.has(photoRef) && !mentionedRefs.has(photoRef)) {
-        await photos.removePhoto(photoRef);
+        await photos.removeUnclaimedPhoto(photoRef);
       }
     }
   }

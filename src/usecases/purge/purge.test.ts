@@ -1,6 +1,6 @@
 import { ManualClock } from '../../../dev/testing/createTestAdapters';
 import { getStoredRecords } from '../../../dev/testing/sync/TestDevice';
-import { addPhoto } from '../../../dev/testing/sync/testRecords';
+import { createPhoto } from '../../../dev/testing/sync/testRecords';
 import { createTestList, TestList } from '../../../dev/testing/TestList';
 import { createContactContent } from '../../domain/contact';
 import { createContactEdit } from '../../domain/contactEdit';
@@ -90,10 +90,12 @@ test('deleting permanently leaves alone a contact that is not deleted', async ()
 });
 
 describe('the photo cleanup', () => {
-  let photoRef: string;
+  const { hash: photoRef, data: photoData } = createPhoto();
 
   beforeEach(async () => {
-    photoRef = await addPhoto(list.services);
+    // A file from before this start.
+    const { adapters, photos } = list.services;
+    await adapters.files.writeFile(photos.getPath(photoRef), photoData);
   });
 
   async function isPhotoKeptAfter(durationMs: number): Promise<boolean> {
@@ -108,6 +110,11 @@ describe('the photo cleanup', () => {
 
   it('keeps a recent file, which an import or an editor may not have saved yet', async () => {
     expect(await isPhotoKeptAfter(DAY_MS - 1)).toBe(true);
+  });
+
+  it('keeps an old file that an import or an editor has added again', async () => {
+    await list.services.photos.addImageBytes(photoData);
+    expect(await isPhotoKeptAfter(DAY_MS)).toBe(true);
   });
 
   it('keeps the photo of a deleted contact', async () => {
