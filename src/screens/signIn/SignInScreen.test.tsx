@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import {
   MemoryServer,
   startMemoryServer,
@@ -67,6 +68,17 @@ test.each([
   await submitEmail(EMAIL);
   await screen.findByText(message);
   expect(screen.getByDisplayValue(EMAIL)).toBeTruthy();
+});
+
+test('the Android back button returns from the code to the e-mail address', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openCodeStep();
+  act(() => {
+    addListener.mock.calls.forEach(([, listener]) =>
+      listener({ type: 'hardwareBackPress', timeStamp: 0 }),
+    );
+  });
+  expect(await screen.findByDisplayValue(EMAIL)).toBeTruthy();
 });
 
 test('an expired code offers a new one at once', async () => {

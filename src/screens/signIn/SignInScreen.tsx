@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { Screen, SkeletonRows } from '../../components/ui';
 import { useSync } from '../../context/SyncContext';
 import type { ScreenProps } from '../../navigation/routes';
@@ -9,13 +10,23 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { isLoaded, lastEmail } = useSync().status;
   const [email, setEmail] = useState<string | null>(null);
   const [step, setStep] = useState<'email' | 'code' | 'declined'>('email');
+  const [isSignedIn, setIsSignedIn] = useState(false);
 
-  function closeScreen() {
+  const closeScreen = useCallback(() => {
     // The user can leave while the request is under way.
     if (navigation.isFocused()) {
       navigation.goBack();
     }
-  }
+  }, [navigation]);
+
+  // The system's Back returns from the code to the e-mail address.
+  usePreventRemove(step === 'code' && !isSignedIn, () => setStep('email'));
+
+  useEffect(() => {
+    if (isSignedIn) {
+      closeScreen();
+    }
+  }, [isSignedIn, closeScreen]);
 
   if (!isLoaded) {
     return (
@@ -30,7 +41,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         email={email}
         onBack={() => setStep('email')}
         onDeclined={() => setStep('declined')}
-        onSignedIn={closeScreen}
+        onSignedIn={() => setIsSignedIn(true)}
       />
     );
   }
