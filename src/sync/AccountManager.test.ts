@@ -1,9 +1,10 @@
 import { createTestAdapters } from '../../dev/testing/createTestAdapters';
-import type { EngineDevice } from '../../dev/testing/sync/EngineDevice';
+import { EngineDevice, waitUntil } from '../../dev/testing/sync/EngineDevice';
 import { setUpEngines, TEST_EMAIL } from '../../dev/testing/sync/setUpEngines';
 import { TestAccount, TestServer } from '../../dev/testing/sync/TestAccount';
 import { ApiClient } from '../api/ApiClient';
 import { getListSummaries } from '../repositories/ListRepository';
+import { countPendingRecords } from '../repositories/sync/PendingRepository';
 import { createList } from '../usecases/lists/CreateListUseCase';
 
 const OTHER_EMAIL = 'ben@example.com';
@@ -91,6 +92,41 @@ describe('Accounts', () => {
     expect(device.getState()).toBe('signedOut');
     expect(await getServerRecords(getServer(), TEST_EMAIL)).toEqual([]);
     expect(await getListNames(device)).toEqual(['Work']);
+  });
+
+  it('signing out revokes a token that the keychain fails to remove', async () => {
+    const device = await startSignedInDevice();
+    const signOut = jest.spyOn(ApiClient.prototype, 'signOut');
+    jest
+      .spyOn(device.services.adapters.secrets, 'removeSecret')
+      .mockRejectedValue(new Error('errSecInteractionNotAllowed'));
+    await expect(device.account.signOut()).rejects.toThrow();
+    expect(signOut).toHaveBeenCalled();
+  });
+
+  it('a slow deletion of an account does not end a later session', async () => {
+    const device = await startSignedInDevice();
+    jest
+      .spyOn(ApiClient.prototype, 'deleteAccount')
+      .mockImplementation(async () => {
+        await device.account.signOut();
+        await device.signIn(getServer(), OTHER_EMAIL);
+      });
+    await device.account.deleteAccount();
+    expect(device.status.email).toBe(OTHER_EMAIL);
+  });
+
+  it('a response that is in flight at sign-out leaves its records pending', async () => {
+    const device = await startSignedInDevice();
+    getServer().switches.slow = 1000;
+    const pushChanges = jest.spyOn(ApiClient.prototype, 'pushChanges');
+    await createList(device.services, 'Work');
+    await waitUntil(() => pushChanges.mock.calls.length > 0);
+    await device.account.signOut();
+    await expect(pushChanges.mock.results[0].value).rejects.toMatchObject({
+      failure: 'cancelled',
+    });
+    expect(await countPendingRecords(device.services.database)).toBe(1);
   });
 
   it('a phone restored without its keychain is signed out and keeps all data', async () => {

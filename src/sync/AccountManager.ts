@@ -76,9 +76,12 @@ export class AccountManager {
   /** Works offline, and keeps all data on this device. */
   async signOut(): Promise<void> {
     const session = this.engine.getSession();
-    await this.engine.endSession();
-    if (session) {
-      this.revokeSession(session);
+    try {
+      await this.engine.endSession();
+    } finally {
+      if (session) {
+        this.revokeSession(session);
+      }
     }
   }
 
@@ -98,7 +101,10 @@ export class AccountManager {
           throw error;
         }),
     );
-    await this.engine.endSession();
+    // The user can sign in to another account while the request is in flight.
+    if ((this.engine.getSession() ?? session) === session) {
+      await this.engine.endSession();
+    }
   }
 
   /** Saves the address. Another address than the session's signs out first. */
