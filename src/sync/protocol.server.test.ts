@@ -9,6 +9,7 @@ import {
 } from '../../dev/testing/sync/TestDevice';
 import { createEnvelope, setTitle } from '../../dev/testing/sync/testRecords';
 import { DAY_MS } from '../domain/limits';
+import { getRejectedRecords } from '../repositories/sync/PendingRepository';
 import { getSyncPosition } from '../repositories/sync/SyncStateRepository';
 import type { SyncApi } from './RecordSync';
 
@@ -130,6 +131,19 @@ describe('Push', () => {
     });
   });
 
+  it('keeps a record that the server rejects pending with its reason, and sends the others', async () => {
+    const { phone, tablet, listId, contactId, readContact } = pair;
+    await phone.services.records.write([
+      { type: 'group', id: 'é', payload: { listId, name: 'Invalid id' } },
+    ]);
+    await setTitle(phone.services, contactId, 'Chef');
+    await syncDevices(phone, tablet);
+    expect(await getRejectedRecords(phone.services.database)).toMatchObject([
+      { id: 'é', rejection: { code: 'invalid_record' } },
+    ]);
+    expect(await readContact(tablet)).toMatchObject({ title: 'Chef' });
+  });
+
   it('changes nothing on the server when it is repeated', async () => {
     const { account, phone, contactId } = pair;
     await setTitle(phone.services, contactId, 'Director');
@@ -213,6 +227,21 @@ describe('Pull', () => {
     await restarted.sync();
     expect(pullChanges.mock.calls[0][0].since).toBe(secondRecord.changeTag);
     expect(await readContact(restarted)).toEqual(await readContact(pair.phone));
+  });
+
+  it('keeps its cursor when a page cannot be saved', async () => {
+    const { account, readContact } = pair;
+    const device = await TestDevice.open(account);
+    jest
+      .spyOn(device.services.records, 'runTransaction')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    const smallPages: Partial<SyncApi> = {
+      pullChanges: query => account.api.pullChanges({ ...query, limit: 2 }),
+    };
+    await expect(device.sync(smallPages)).rejects.toThrow('SQLITE_FULL');
+    expect((await getSyncPosition(device.services.database)).cursor).toBeNull();
+    await device.sync(smallPages);
+    expect(await readContact(device)).toEqual(await readContact(pair.phone));
   });
 
   it('skips a pending row', async () => {

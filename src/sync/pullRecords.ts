@@ -24,11 +24,16 @@ export async function pullRecords(
     return { ...page, clockOffset };
   }
 
-  let position = await getSyncPosition(services.database);
+  let nextPage = fetchPage(await getSyncPosition(services.database));
   let completedCount = 0;
   for (;;) {
-    const page = await fetchPage(position);
-    position = { cursor: page.cursor, latestTag: page.latestTag };
+    const page = await nextPage;
+    const position = { cursor: page.cursor, latestTag: page.latestTag };
+    if (page.hasMore) {
+      // The next page downloads while this one is saved. If saving fails, nothing awaits it.
+      nextPage = fetchPage(position);
+      nextPage.catch(() => undefined);
+    }
     await services.records.runTransaction(async transaction => {
       await storeRemoteRecords(transaction, page.records);
       await schedulePurge(transaction, page.records);
