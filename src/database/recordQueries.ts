@@ -11,6 +11,9 @@ export interface LiveRecord<Type extends RecordType> {
 
 const LIVE_RECORD_JSON = `'{"id":' || json_quote(r.id) || ',"updatedAt":' || r.updated_at || ',"payload":' || r.payload || '}'`;
 
+const RECORDS_BY_ID =
+  'json_each(?) ids CROSS JOIN records r ON r.type = ? AND r.id = ids.value WHERE r.live = 1';
+
 function queryLiveRecords<Type extends RecordType>(
   sql: SqlExecutor,
   fromSql: string,
@@ -25,11 +28,19 @@ export function getRecords<Type extends RecordType>(
   type: Type,
   ids: string[],
 ): Promise<LiveRecord<Type>[]> {
-  return queryLiveRecords(
-    sql,
-    'json_each(?) ids CROSS JOIN records r ON r.type = ? AND r.id = ids.value WHERE r.live = 1',
-    [JSON.stringify(ids), type],
-  );
+  return queryLiveRecords(sql, RECORDS_BY_ID, [JSON.stringify(ids), type]);
+}
+
+/** Returns the `ids` whose record exists, in no defined order. */
+export function getLiveIds(
+  sql: SqlExecutor,
+  type: string,
+  ids: string[],
+): Promise<string[]> {
+  return queryJsonElements(sql, 'json_quote(r.id)', RECORDS_BY_ID, [
+    JSON.stringify(ids),
+    type,
+  ]);
 }
 
 export async function getPayload<Type extends RecordType>(

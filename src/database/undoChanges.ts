@@ -2,10 +2,10 @@ import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import { UserError } from '../domain/errors';
-import type { RecordChange, RecordType, RecordWrite } from '../domain/record';
+import type { RecordChange, RecordWrite } from '../domain/record';
 import { formatRecordKey, getOwnerKeys } from '../domain/recordOwners';
 import type { SqlExecutor } from './Database';
-import { getRecords } from './recordQueries';
+import { getLiveIds, getRecords } from './recordQueries';
 import type { RecordTransaction } from './RecordTransaction';
 
 const BATCH_SIZE = 1000;
@@ -67,7 +67,7 @@ async function omitOrphanChanges(
   );
   for (const [type, owners] of Object.entries(ownersByType)) {
     const ownerIds = [...new Set(owners.map(owner => owner.id))];
-    for (const { id } of await getRecords(sql, type as RecordType, ownerIds)) {
+    for (const id of await getLiveIds(sql, type, ownerIds)) {
       liveOwnerKeys.add(formatRecordKey({ type, id }));
     }
   }

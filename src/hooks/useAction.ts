@@ -4,6 +4,9 @@ import { useServices } from '../context/ServicesContext';
 import type { UndoOptions } from '../database/undoChanges';
 import type { RecordChange } from '../domain/record';
 
+/** From this many changes, Undo takes long enough to need its own messages. */
+const MIN_SLOW_UNDO_CHANGE_COUNT = 1000;
+
 interface ActionUndoOptions extends UndoOptions {
   /** Reverts the state outside the records, after Undo has reverted them. */
   onUndone?(): void;
@@ -23,6 +26,24 @@ export type RunAction = (
 export function useAction(): RunAction {
   const { records } = useServices();
   const { showToast, showError } = useToast();
+  const undo = useCallback(
+    async (changes: RecordChange[], options?: ActionUndoOptions) => {
+      const isSlow = changes.length >= MIN_SLOW_UNDO_CHANGE_COUNT;
+      if (isSlow) {
+        showToast('Undoing…');
+      }
+      try {
+        await records.undo(changes, options);
+        options?.onUndone?.();
+        if (isSlow) {
+          showToast('Undone');
+        }
+      } catch (error) {
+        showError(error);
+      }
+    },
+    [records, showToast, showError],
+  );
   return useCallback(
     async (write, message, undoOptions) => {
       try {
@@ -33,11 +54,7 @@ export function useAction(): RunAction {
         if (message !== undefined) {
           const undoAction = {
             label: 'Undo',
-            onPress: () =>
-              records
-                .undo(changes, undoOptions)
-                .then(() => undoOptions?.onUndone?.())
-                .catch(error => showError(error)),
+            onPress: () => undo(changes, undoOptions),
           };
           showToast(
             typeof message === 'string' ? message : message(changes),
@@ -50,6 +67,6 @@ export function useAction(): RunAction {
         return false;
       }
     },
-    [records, showToast, showError],
+    [undo, showToast, showError],
   );
 }
