@@ -22,6 +22,9 @@ export function createLocale(languageTag: string): Locale {
   };
 }
 
+/** The least number of fraction digits with which the table and the card show a fraction. */
+export const PADDED_FRACTION_DIGITS = 2;
+
 /** Formats `value` with grouping separators and all of its fraction digits. */
 export function formatNumber(
   value: number,

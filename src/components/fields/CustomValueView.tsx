@@ -5,6 +5,7 @@ import {
   CustomValue,
   formatCustomValue,
 } from '../../domain/customField';
+import { formatNumber, PADDED_FRACTION_DIGITS } from '../../domain/locale';
 import { createThemedStyles } from '../../theme';
 import { Text } from '../ui';
 import { ChoiceTag } from './ChoiceTag';
@@ -44,7 +45,9 @@ export function CustomValueView({
       isTabular={field.type === 'number'}
       style={isRight && styles.right}
     >
-      {formatCustomValue(field.type, value, locale)}
+      {typeof value === 'number' && !Number.isInteger(value)
+        ? formatNumber(value, locale, PADDED_FRACTION_DIGITS)
+        : formatCustomValue(field.type, value, locale)}
     </Text>
   );
 }

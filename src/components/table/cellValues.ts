@@ -2,7 +2,12 @@ import { Contact, formatDisplayName } from '../../domain/contact';
 import { formatCustomValue, readCustomValue } from '../../domain/customField';
 import type { BuiltInFieldKey, Field } from '../../domain/field';
 import type { Group } from '../../domain/list';
-import { formatDateTime, formatNumber, Locale } from '../../domain/locale';
+import {
+  formatDateTime,
+  formatNumber,
+  Locale,
+  PADDED_FRACTION_DIGITS,
+} from '../../domain/locale';
 import {
   ContactMethod,
   formatMethodValue,
@@ -10,8 +15,6 @@ import {
 } from '../../domain/method';
 import { isBlank } from '../../domain/text';
 import { extractPlainText } from '../../formats/notes/plainText';
-
-const PADDED_FRACTION_DIGITS = 2;
 
 export interface CellFormat {
   locale: Locale;
