@@ -122,7 +122,11 @@ export function matchContact(
     : schema.fields.filter(
         field => field.type !== 'bool' && !UNSEARCHED_KEYS.includes(field.key),
       );
-  const words = foldText(view.quickText).split(/\s+/).filter(Boolean);
+  const text = foldText(view.quickText);
+  const words =
+    formattedValue?.type === 'date'
+      ? [text]
+      : text.split(/\s+/).filter(Boolean);
   const hasWords = words.every(word =>
     searchedFields.some(field => matchWord(schema, contact, field, word)),
   );

@@ -201,6 +201,11 @@ describe('a value in the format of the region', () => {
     expect(await search('5.00')).toEqual([]);
   });
 
+  test('a date does not match by its separate words', async () => {
+    await list.addContact({ givenName: 'Marta', notesRich: 'Room 4, in 2027' });
+    expect(await search('Mar 4, 2027')).toEqual([]);
+  });
+
   test('is still found as text', async () => {
     await list.addField('Balance', 'number');
     const id = await list.addContact({ company: 'A', notesRich: 'Owes 1,250' });

@@ -4,6 +4,7 @@ import {
   parseFormattedValue,
 } from '../../domain/formattedValue';
 import { splitSearchWords } from '../../domain/quickSearch';
+import { foldText } from '../../domain/text';
 import type { ViewState } from '../../domain/view';
 import type { PlatformAdapters } from '../../platform/PlatformAdapters';
 import { buildEqualsPredicate } from './conditionPredicates';
@@ -42,7 +43,13 @@ export function listQuickSearchFilters(
 ): ViewFilter[] {
   // A scope whose field was deleted falls back to all fields.
   const scope = findField(schema.fields, quickFieldKey);
-  const wordFilters = splitSearchWords(quickText).map(word => ({
+  const formattedValue = parseFormattedValue(quickText, locale, clock.now());
+  // Matched one by one, the words of "Mar 4, 2027" would also find Marta at postcode 97224.
+  const words =
+    formattedValue?.type === 'date'
+      ? [foldText(quickText)]
+      : splitSearchWords(quickText);
+  const wordFilters = words.map(word => ({
     key: `word ${scope?.key ?? ''}`,
     word,
     buildPredicate: () =>
@@ -50,7 +57,6 @@ export function listQuickSearchFilters(
         ? buildTextPredicate(scope, schema.groups, 'contains', word)
         : buildAllFieldsPredicate(word),
   }));
-  const formattedValue = parseFormattedValue(quickText, locale, clock.now());
   const valuePredicates = formattedValue
     ? listValuePredicates(
         scope ? [scope] : schema.fields.filter(field => field.customField),
