@@ -18,6 +18,7 @@ const NO_DATE = /^[0./-]*$/;
 /** Apple writes the year 1604, and some Android versions 0000, for a birthday without a year. */
 const DATE_WITHOUT_YEAR = /^(?:--|(?:1604|0000)-?)(\d\d)-?(\d\d)(?:T|$)/;
 
+const IGNORED_GROUP_NAMES = ['', 'myContacts', '* myContacts', '* My Contacts'];
 const NAMED_ADDRESS = /(?:^|[,;\n])[^;<>@\n]{0,100}<([^<>]*)>/g;
 
 export function addDetail(
@@ -31,8 +32,16 @@ export function addDetail(
   }
 }
 
+/** Spares most dates the patterns, which are slow without a JIT. */
+function isRecentDate(text: string): boolean {
+  return text.startsWith('19') || text.startsWith('20');
+}
+
 /** Returns "17 March" for `--03-17` and its other spellings, and null for any other text. */
 export function formatDateWithoutYear(text: string): string | null {
+  if (isRecentDate(text)) {
+    return null;
+  }
   const match = DATE_WITHOUT_YEAR.exec(text);
   const monthName = match && MONTH_NAMES[Number(match[1]) - 1];
   return monthName ? `${Number(match[2])} ${monthName}` : null;
@@ -46,7 +55,7 @@ export function addBirthday(contact: ImportedContact, text: string): void {
       text: dayAndMonth,
       problem: 'noYear',
     });
-  } else if (!NO_DATE.test(text)) {
+  } else if (isRecentDate(text) || !NO_DATE.test(text)) {
     contact.values.push({ field: BIRTHDAY_FIELD, text, isCanonical: false });
   }
 }
@@ -75,13 +84,18 @@ function parseEmailList(text: string): string[] {
   return addresses.every(isValidEmail) ? addresses : [];
 }
 
+function hasAddressPart(method: MethodContent): boolean {
+  const { street, city, region, postcode, country } = method;
+  return (street || city || region || postcode || country) !== '';
+}
+
 /** Adds `method`, whose texts are trimmed, unless it is empty. An invalid e-mail address is rejected. */
 export function addMethod(
   contact: ImportedContact,
   method: MethodContent,
 ): void {
-  const { kind, value, street, city, region, postcode, country } = method;
-  if (!(value || street || city || region || postcode || country)) {
+  const { kind, value } = method;
+  if (value === '' && !hasAddressPart(method)) {
     return;
   }
   if (kind !== 'email' || isValidEmail(value)) {
@@ -105,7 +119,7 @@ export function addMethod(
 export function addGroupName(contact: ImportedContact, name: string): void {
   if (name === '* starred') {
     contact.groupNames.push('Starred');
-  } else if (!/^(|(\* )?myContacts|\* My Contacts)$/.test(name)) {
+  } else if (!IGNORED_GROUP_NAMES.includes(name)) {
     contact.groupNames.push(name);
   }
 }

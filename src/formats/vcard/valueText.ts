@@ -29,12 +29,12 @@ export function decodeQuotedPrintable(text: string): string {
 
 /** `text` has no escaped backslash, so each kind of escape can be replaced on its own. */
 function unescapeSeparators(text: string): string {
-  const plainText = text
-    .replaceAll('\\n', '\n')
-    .replaceAll('\\,', ',')
-    .replaceAll('\\;', ';');
+  const plainText = text.replaceAll('\\n', '\n').replaceAll('\\,', ',');
   return plainText.includes('\\')
-    ? plainText.replaceAll('\\N', '\n').replace(/\\([:"])/g, '$1')
+    ? plainText
+        .replaceAll('\\;', ';')
+        .replaceAll('\\N', '\n')
+        .replace(/\\([:"])/g, '$1')
     : plainText;
 }
 
