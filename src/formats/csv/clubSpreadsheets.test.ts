@@ -77,3 +77,18 @@ test('dates with full stops are read day first in a month-first locale', async (
     { custom: { Birthday: '1984-03-04' } },
   ]);
 });
+
+test.each(['Ada Reed Jr.', 'Ada Reed, Jr.', 'Reed, Ada Jr.'])(
+  'the suffix of %s is not the family name',
+  async name => {
+    expect(await importRows('Name;Paid', `${name};x`)).toMatchObject([
+      { ...ADA, notes: 'Name suffix: Jr.' },
+    ]);
+  },
+);
+
+test('a row of sums is skipped and reported', async () => {
+  expect(
+    await inspectFile('club.csv', 'Name,Dues\nAda Reed,$5\nTotal,$5'),
+  ).toMatchObject({ contacts: [ADA], skipped: [{ index: 1 }] });
+});

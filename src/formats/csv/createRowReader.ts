@@ -19,9 +19,12 @@ import {
 } from './methodColumns';
 
 const GOOGLE_HEADER = /^(\S+ \d+ - (Value|Formatted)|Group Membership)$/i;
-/** "Venn, Marisol" or "de la Cruz, Ana", but not "Acme, Inc." or "Rooke, Jr.". */
+/** "Venn, Marisol" or "de la Cruz, Ana", but not "Acme, Inc.". */
 const FAMILY_NAME_FIRST =
-  /^([^,]+), *(?! |(?:Inc|LL[CP]|Ltd|PLC|GmbH|Jr|Sr|I{2,3}|IV|Ph\.?D|M\.?D|DDS|MBA|CPA|Esq)\b)([^,]+)$/i;
+  /^([^,]+), *(?! |(?:Inc|LL[CP]|Ltd|PLC|GmbH)\b)([^,]+)$/i;
+const NAME_SUFFIX = /,? ([JS]r|I{2,3}|IV|Ph\.?D|M\.?D|DDS|MBA|CPA|Esq)\.?$/;
+/** The name cell of the row of sums that ends a spreadsheet. */
+const TOTAL_LABEL = /^((grand )?totals?|summe|gesamt|totaal):?$/i;
 
 function isGoogleColumn(
   { header, samples }: CsvColumn,
@@ -35,16 +38,23 @@ function isGoogleColumn(
 }
 
 function readFullName(contact: ImportedContact, fullName: string): void {
-  const { givenName, middleName, familyName, company } = contact;
-  const match =
-    givenName + middleName + familyName === '' && fullName !== company
-      ? FAMILY_NAME_FIRST.exec(fullName)
-      : null;
+  const { givenName, middleName, familyName, company, methods } = contact;
+  if (givenName + middleName + familyName !== '' || fullName === company) {
+    addFullName(contact, fullName);
+    return;
+  }
+  if (methods.length === 0 && TOTAL_LABEL.test(fullName)) {
+    return;
+  }
+  const suffix = NAME_SUFFIX.exec(fullName);
+  const name = fullName.slice(0, suffix?.index);
+  addDetail(contact, 'Name suffix', suffix?.[0].replace(',', '') ?? '');
+  const match = FAMILY_NAME_FIRST.exec(name);
   if (match) {
     contact.familyName = match[1].trim();
     contact.givenName = match[2];
   } else {
-    addFullName(contact, fullName);
+    addFullName(contact, name);
   }
 }
 

@@ -99,7 +99,7 @@ function resolveAmbiguity(
   }
   // Beside "Surname", "Name" is the given name.
   if (
-    alias === 'name' &&
+    /^(your)?name$/.test(alias) &&
     targets.includes('familyName') &&
     !targets.includes('givenName')
   ) {
