@@ -28,6 +28,7 @@ import {
   mapColumn,
   startImport,
 } from './support/import';
+import { addCondition } from './support/search';
 
 test.use({ widthClass: 'desktop' });
 
@@ -201,6 +202,28 @@ test('a second import of a file skips the identical contacts', async ({
       .click();
   }
   await expectRows(page, ['Gannet Freight', 'Marisol Venn']);
+});
+
+test("a club's spreadsheet becomes a list that shows who has not paid", async ({
+  page,
+}) => {
+  await pressButton(page, 'Import contacts');
+  await chooseImportFile(
+    page,
+    createTextFile(
+      'Members.csv',
+      'Rowing Club\n\nMember,Dues,Paid\nAnna Berg,$45,x\nSam Lee,$20,no\nTom Neil,$45,\nTotal,$110,',
+    ),
+  );
+  await mapColumn(page, 'Paid', 'Yes/no');
+  await startImport(page);
+  await pressButton(page, 'Show contacts');
+
+  await pressButton(page, 'Advanced');
+  const condition = await addCondition(page, 'Paid');
+  await condition.getByText('No', { exact: true }).click();
+  await pressButton(page, 'Show 2 contacts');
+  await expectRows(page, ['Sam Lee', 'Tom Neil']);
 });
 
 test('Cancel stops a large import, and Undo removes what it added', async ({
