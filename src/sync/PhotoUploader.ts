@@ -1,4 +1,6 @@
+import difference from 'lodash/difference';
 import shuffle from 'lodash/shuffle';
+import union from 'lodash/union';
 import type { ApiSchemas } from '../api/responseSchemas';
 import type { Commit } from '../database/RecordWriter';
 import type { Envelope } from '../domain/record';
@@ -99,7 +101,11 @@ export class PhotoUploader {
         this.api.pushChanges({ records: [], photos }),
       );
       this.acknowledgePhotos(response.photoResults);
-      this.missingRefs = response.missingPhotos;
+      // A pull during this push can report photos that the response predates.
+      this.missingRefs = union(
+        response.missingPhotos,
+        difference(this.missingRefs, missingRefs),
+      );
     }
   }
 
