@@ -28,6 +28,19 @@ function pickMenuItem(page: Page, name: string): Promise<void> {
   return page.getByRole('menuitem', { name, exact: true }).click();
 }
 
+/** A JPEG APP1 segment whose Exif data is the latitude 51° 30′ 0″ N. */
+const GPS_SEGMENT = Buffer.from(
+  [
+    'ffe10058457869660000', // marker, length, "Exif"
+    '4d4d002a00000008', // TIFF header
+    '000188250004000000010000001a00000000', // offset of the GPS directory
+    '000200010002000000024e000000', // GPSLatitudeRef
+    '00020005000000030000003800000000', // GPSLatitude
+    '00000033000000010000001e000000010000000000000001',
+  ].join(''),
+  'hex',
+);
+
 /** Picks a picture of the page, which is larger than a stored photo, through `menuItem`. */
 async function addPhoto(page: Page, menuItem: string): Promise<void> {
   const buffer = await page.screenshot();
@@ -226,6 +239,31 @@ test('a photo is downscaled, and can be removed', async ({ page }) => {
   await expect(page.getByLabel('Add photo')).toBeVisible();
   await saveEditor(page);
   await expect(image).toHaveCount(0);
+});
+
+test('a photo is stored without location data', async ({ page }) => {
+  await openNewCard(page);
+  await openEditor(page);
+  const jpeg = await page.screenshot({ type: 'jpeg' });
+  const buffer = Buffer.concat([
+    jpeg.subarray(0, 2),
+    GPS_SEGMENT,
+    jpeg.subarray(2),
+  ]);
+  await pressButton(page, 'Add photo');
+  await chooseFile(
+    page,
+    { name: 'a.jpg', mimeType: 'image/jpeg', buffer },
+    () => pickMenuItem(page, 'Choose photo'),
+  );
+  const storedBytes = await page
+    .getByLabel('Change photo')
+    .locator('img')
+    .evaluate(async (image: HTMLImageElement) => [
+      ...new Uint8Array(await (await fetch(image.src)).arrayBuffer()),
+    ]);
+  expect(storedBytes.slice(0, 2)).toEqual([0xff, 0xd8]);
+  expect(Buffer.from(storedBytes).includes('Exif')).toBe(false);
 });
 
 test('a file that is no image is refused', async ({ page }) => {

@@ -52,6 +52,19 @@ func TestTombstoneReplacesItsRecord(t *testing.T) {
 	assert.Equal(t, []envelope{tombstone}, alice.pullEnvelopes())
 }
 
+func TestUpsertKeepsUpdatedAtZeroValuesAndDeletedContacts(t *testing.T) {
+	alice := startServer(t).signIn(aliceEmail)
+	tombstone := newContact("1", `null`)
+	tombstone.Purged = true
+	expected := editRecord(tombstone, "tablet", 1001, `{"deletedAt":900}`)
+	expected.Purged = false
+
+	alice.pushRecord(tombstone)
+	alice.pushRecord(expected)
+
+	assert.Equal(t, []envelope{expected}, alice.pullEnvelopes())
+}
+
 func TestRepeatedPushChangesNothing(t *testing.T) {
 	alice := startServer(t).signIn(aliceEmail)
 	records := []envelope{newContact("1", `{}`), newContact("2", `{}`)}
