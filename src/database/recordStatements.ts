@@ -77,6 +77,20 @@ export async function insertLocalVersions(
   await sql.query(`INSERT OR FAIL ${text}`, parameters);
 }
 
+function hasSameParents({
+  type,
+  previousPayload,
+  payload,
+}: RecordChange): boolean {
+  const previous = getParentKeys(type, previousPayload);
+  const next = getParentKeys(type, payload);
+  return (
+    previous.listId === next.listId &&
+    previous.contactId === next.contactId &&
+    previous.groupId === next.groupId
+  );
+}
+
 /** Writes `changes`, which are all of `type`, as new pending versions. */
 export async function upsertLocalVersions(
   sql: SqlExecutor,
@@ -85,13 +99,16 @@ export async function upsertLocalVersions(
   version: LocalVersion,
 ): Promise<void> {
   const { text, parameters } = buildLocalVersionRows(type, changes, version);
+  // An assignment rewrites the column's index entry even when the value is the same.
+  const parentAssignments = changes.every(hasSameParents)
+    ? ''
+    : ', list_id = excluded.list_id, contact_id = excluded.contact_id, group_id = excluded.group_id';
   await sql.query(
     `INSERT ${text} WHERE true
      ON CONFLICT (type, id) DO UPDATE SET
        updated_at = max(excluded.updated_at, updated_at + 1), device_id = excluded.device_id,
        versions = json_patch(versions, excluded.versions), purged = excluded.purged, pending = 1,
-       sync_error = NULL, list_id = excluded.list_id, contact_id = excluded.contact_id,
-       group_id = excluded.group_id, payload = excluded.payload, live = excluded.live`,
+       sync_error = NULL, payload = excluded.payload, live = excluded.live${parentAssignments}`,
     parameters,
   );
 }
