@@ -243,6 +243,26 @@ test('a swipe across the rows scrolls the header with them, past the pinned colu
   ).toPass();
 });
 
+test('after a rail jump, every row gains its off-screen cells', async ({
+  page,
+}) => {
+  const table = page.getByTestId('table-rows');
+  const countCellsPerRow = () =>
+    table
+      .getByRole('row')
+      .evaluateAll(rows => [
+        ...new Set(rows.map(row => row.querySelectorAll('[role=cell]').length)),
+      ]);
+  const columnCount = await page.getByRole('columnheader').count();
+  const { x, y } = await getLetterCenter(page, 'M');
+
+  await page.touchscreen.tap(x, y);
+
+  await expect.poll(() => getTopRowName(page)).toMatch(/(^| )M\S+$|^M/);
+  // The mark box is a cell, and the first column is a row header.
+  await expect.poll(countCellsPerRow).toEqual([columnCount]);
+});
+
 test('a first column wider than 60% of a phone scrolls with the rest', async ({
   page,
 }) => {

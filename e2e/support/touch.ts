@@ -39,15 +39,19 @@ export async function dragTouch(
   { holdMs = 0, stepCount = 12, beforeRelease }: DragOptions = {},
 ): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', {
+  // Without a hold, the first move is queued at once, so a loaded machine cannot turn a swipe into a long press.
+  const touchStart = session.send('Input.dispatchTouchEvent', {
     type: 'touchStart',
     touchPoints: [start],
   });
-  // The timer runs in the page, so it fires after the page's own long-press timer.
-  await page.evaluate(
-    delayMs => new Promise(resolve => setTimeout(resolve, delayMs)),
-    holdMs,
-  );
+  if (holdMs > 0) {
+    await touchStart;
+    // The timer runs in the page, so it fires after the page's own long-press timer.
+    await page.evaluate(
+      delayMs => new Promise(resolve => setTimeout(resolve, delayMs)),
+      holdMs,
+    );
+  }
   for (let step = 1; step <= stepCount; step += 1) {
     const x = start.x + ((end.x - start.x) * step) / stepCount;
     const y = start.y + ((end.y - start.y) * step) / stepCount;
@@ -57,6 +61,7 @@ export async function dragTouch(
     });
     await waitForFrame(page);
   }
+  await touchStart;
   await beforeRelease?.();
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
