@@ -8,7 +8,9 @@ function escapeItem(item: string): string {
 export function formatList(items: string[]): string {
   const text = items.map(escapeItem).join('; ');
   // Without a semicolon, `parseList` would split at the commas.
-  return items.length === 1 && /[,\n]/.test(text) ? `${text};` : text;
+  return items.length === 1 && (text.includes(',') || text.includes('\n'))
+    ? `${text};`
+    : text;
 }
 
 /** Splits `text` at semicolons or, when it has none, at commas and line breaks. */

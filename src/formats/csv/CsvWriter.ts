@@ -8,6 +8,8 @@ export const BYTE_ORDER_MARK = '\ufeff';
 
 /** Spreadsheets also split at semicolons and tabs. */
 const QUOTED_CHARACTER = /[",;\t\r\n]/;
+/** Needs neither an escape nor quotes. Most cells are such, and one test is cheaper than both. */
+const PLAIN_CELL = /^[\w(][^",;\t\r\n]*$/;
 
 function formatText(cell: string): string {
   const text = escapeFormula(cell);
@@ -22,7 +24,7 @@ export function formatCsvRow(cells: CsvCell[]): string {
   const texts = cells.slice();
   for (let index = 0; index < cells.length; index += 1) {
     const cell = cells[index];
-    if (cell !== '' && typeof cell === 'string') {
+    if (cell !== '' && typeof cell === 'string' && !PLAIN_CELL.test(cell)) {
       texts[index] = formatText(cell);
     }
   }

@@ -3,9 +3,7 @@
 const FORMULA_START = /^'*(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 
 export function escapeFormula(text: string): string {
-  // Most cells start with an ASCII letter, and without a JIT a comparison is much faster than the pattern.
-  const startsWithLetter = text[0] >= 'A' && text[0] <= 'z';
-  return !startsWithLetter && FORMULA_START.test(text) ? `'${text}` : text;
+  return FORMULA_START.test(text) ? `'${text}` : text;
 }
 
 export function unescapeFormula(cell: string): string {
