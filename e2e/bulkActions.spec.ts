@@ -9,6 +9,7 @@ import {
   runTableAction,
   test,
 } from './support';
+import { writeRecords } from './support/contacts';
 
 const ACME_NAMES = ['Priya Anand', 'Farah Demir'];
 const ALL_NAMES = ['Priya Anand', 'Marcus Bell', 'Farah Demir'];
@@ -35,23 +36,19 @@ async function addToNewGroup(page: Page): Promise<void> {
 
 test.beforeEach(async ({ page }) => {
   const listId = await createList(page);
-  await page.evaluate(
-    id =>
-      window.kithbookDev.services.records.write([
-        {
-          type: 'custom_field',
-          id: 'boat',
-          payload: {
-            listId: id,
-            name: 'Boat',
-            type: 'text',
-            choices: [],
-            order: 0,
-          },
-        },
-      ]),
-    listId,
-  );
+  await writeRecords(page, [
+    {
+      type: 'custom_field',
+      id: 'boat',
+      payload: {
+        listId,
+        name: 'Boat',
+        type: 'text',
+        choices: [],
+        order: 0,
+      },
+    },
+  ]);
   await addContacts(page, listId, [
     { givenName: 'Priya', familyName: 'Anand', company: 'Acme' },
     { givenName: 'Marcus', familyName: 'Bell' },

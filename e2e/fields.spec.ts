@@ -1,26 +1,23 @@
 import type { Page } from '@playwright/test';
 import { addContacts, createList, expect, navigateTo, test } from './support';
+import { writeRecords } from './support/contacts';
 
 /** Opens the editor of the text field "Tier", whose values are "1", "1" and "Gold". */
 async function openTierEditor(page: Page): Promise<void> {
   const listId = await createList(page);
-  await page.evaluate(
-    id =>
-      window.kithbookDev.services.records.write([
-        {
-          type: 'custom_field',
-          id: 'tier',
-          payload: {
-            listId: id,
-            name: 'Tier',
-            type: 'text',
-            choices: [],
-            order: 0,
-          },
-        },
-      ]),
-    listId,
-  );
+  await writeRecords(page, [
+    {
+      type: 'custom_field',
+      id: 'tier',
+      payload: {
+        listId,
+        name: 'Tier',
+        type: 'text',
+        choices: [],
+        order: 0,
+      },
+    },
+  ]);
   await addContacts(
     page,
     listId,

@@ -7,22 +7,19 @@ import {
   runTableAction,
   test,
 } from './support';
+import { writeRecords } from './support/contacts';
 
 test.use({ widthClass: 'desktop' });
 
 test.beforeEach(async ({ page }) => {
   const listId = await createList(page);
-  await page.evaluate(
-    id =>
-      window.kithbookDev.services.records.write([
-        {
-          type: 'group',
-          id: 'clients',
-          payload: { listId: id, name: 'Clients' },
-        },
-      ]),
-    listId,
-  );
+  await writeRecords(page, [
+    {
+      type: 'group',
+      id: 'clients',
+      payload: { listId, name: 'Clients' },
+    },
+  ]);
   await addContacts(page, listId, [
     { givenName: 'Priya', familyName: 'Anand', groupIds: ['clients'] },
     { givenName: 'Marcus', familyName: 'Bell' },

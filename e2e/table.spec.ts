@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
 import {
   addContacts,
-  createList,
   expect,
   expectRows,
   getColumnHeader,
@@ -14,42 +12,13 @@ import {
   navigateTo,
   openApp,
   test,
-  VIEWPORTS,
 } from './support';
-
-async function createSmallList(page: Page): Promise<string> {
-  const listId = await createList(page);
-  await addContacts(page, listId, [
-    { givenName: 'Priya', familyName: 'Anand', company: 'Zenith' },
-    { givenName: 'Marcus', familyName: 'Bell', company: 'Acme' },
-    { givenName: 'Mei', familyName: 'Chen', notesRich: 'Met in **Lisbon**' },
-    { givenName: 'Owen', familyName: 'Davies', company: 'Larch' },
-  ]);
-  await expectRows(page, ALL_NAMES);
-  return listId;
-}
-
-/** Scrolls the rows down and returns the names on screen. */
-async function scrollRows(page: Page, rowCount: number): Promise<string[]> {
-  await expect.poll(() => getRowNames(page)).not.toEqual([]);
-  const [firstName] = await getRowNames(page);
-  await getRowScroller(page).evaluate(
-    (list, top) => list.scrollTo({ top }),
-    rowCount * 48,
-  );
-  await expect(getRowButton(page, firstName)).toHaveCount(0);
-  await expect
-    .poll(async () => (await getRowNames(page)).length)
-    .toBeGreaterThan(10);
-  await expect(page.getByTestId('skeleton-row')).toHaveCount(0);
-  return getRowNames(page);
-}
-
-async function getTopRowName(page: Page): Promise<string> {
-  return (await getRowNames(page))[0];
-}
-
-const ALL_NAMES = ['Priya Anand', 'Marcus Bell', 'Mei Chen', 'Owen Davies'];
+import {
+  ALL_NAMES,
+  createSmallList,
+  getTopRowName,
+  scrollRows,
+} from './support/tableScenarios';
 
 test('Acceptance 1: a new list shows an empty table that prompts to add a contact', async ({
   page,
@@ -245,111 +214,4 @@ test('the route parameter shouldFocusSearch puts the cursor in the search field'
   await navigateTo(page, 'Table', { listId, shouldFocusSearch: true });
 
   await expect(page.getByRole('searchbox')).toBeFocused();
-});
-
-test.describe('desktop', () => {
-  test.use({ widthClass: 'desktop' });
-
-  test('the sidebar switches to another list', async ({ page }) => {
-    await createSmallList(page);
-    await createList(page, 'Family');
-
-    await page.getByRole('button', { name: 'Switch list: Family' }).click();
-    await page.getByRole('menuitem', { name: 'Work' }).click();
-
-    await expectRows(page, ALL_NAMES);
-  });
-
-  test('a group in the sidebar filters the table', async ({ page }) => {
-    await loadSampleList(page, 100);
-    const item = page
-      .getByRole('navigation')
-      .getByRole('button', { name: 'Clients' });
-    await expect(item).toContainText(/\d/);
-    const memberCount = (await item.innerText()).replace(/\D/g, '');
-
-    await item.click();
-
-    await expect(
-      page.getByText(`${memberCount} of 100 contacts`),
-    ).toBeVisible();
-  });
-
-  test('the arrow keys move through the rows, and the open card follows', async ({
-    page,
-  }) => {
-    await createSmallList(page);
-    await getRowButton(page, 'Priya Anand').press('Enter');
-    await expect(
-      page.getByRole('heading', { name: 'Priya Anand' }),
-    ).toBeVisible();
-
-    await page.keyboard.press('ArrowDown');
-
-    await expect(getRowButton(page, 'Marcus Bell')).toBeFocused();
-    await expect(
-      page.getByRole('heading', { name: 'Marcus Bell' }),
-    ).toBeVisible();
-  });
-
-  test('End moves the focus to the last row', async ({ page }) => {
-    const listId = await loadSampleList(page, 300);
-    await addContacts(page, listId, [
-      { familyName: 'Aaa' },
-      { familyName: 'Zzz' },
-    ]);
-
-    await getRowButton(page, 'Aaa').press('End');
-
-    await expect(getRowButton(page, 'Zzz')).toBeFocused();
-  });
-
-  test('Tab goes from a row to the open card, past the other rows', async ({
-    page,
-  }) => {
-    await createSmallList(page);
-    await getRowButton(page, 'Marcus Bell').press('Enter');
-    await expect(
-      page.getByRole('heading', { name: 'Marcus Bell' }),
-    ).toBeVisible();
-
-    await page.keyboard.press('Tab');
-
-    await expect(page.getByRole('button', { name: 'Previous' })).toBeFocused();
-  });
-
-  test('resizing the window keeps the scroll position and the open card', async ({
-    page,
-  }) => {
-    await loadSampleList(page, 300);
-    const names = await scrollRows(page, 150);
-    const cardHeading = page.getByRole('heading', { name: names[3] });
-    await getRowButton(page, names[3]).first().click();
-    await expect(cardHeading).toBeVisible();
-
-    await page.setViewportSize(VIEWPORTS.phone);
-    await expect(page.getByRole('table')).toBeHidden();
-    await expect(cardHeading).toBeVisible();
-    await page.setViewportSize(VIEWPORTS.desktop);
-
-    await expect(page.getByRole('table')).toBeVisible();
-    await expect(cardHeading).toBeVisible();
-    await expect.poll(() => getTopRowName(page)).toBe(names[0]);
-  });
-});
-
-test.describe('tablet', () => {
-  test.use({ widthClass: 'tablet' });
-
-  test('the drawer applies a saved search and closes', async ({ page }) => {
-    await loadSampleList(page, 100);
-
-    await page.getByRole('button', { name: 'Show sidebar' }).click();
-    await page.getByRole('button', { name: 'Not paid' }).click();
-
-    await expect(
-      page.getByRole('button', { name: 'Saved: Not paid' }),
-    ).toBeVisible();
-    await expect(page.getByRole('navigation')).toBeHidden();
-  });
 });
