@@ -1,3 +1,4 @@
+import type { RecordTransaction } from '../../database/RecordTransaction';
 import { countDaysLeft } from '../../domain/limits';
 import {
   createPhaseControl,
@@ -27,6 +28,8 @@ export interface ArchiveImportResult extends ArchiveCounts {
 const MIN_DAYS_LEFT = 7;
 /** The share of the progress that validation takes. */
 const VALIDATION_SHARE = 0.15;
+/** About 1,500 contacts. Each commit rewrites most of the name index and waits for the disk. */
+const TRANSACTION_BYTES = 2_400_000;
 
 /** Stores the photos, and appends each that the device did not have to `addedRefs`. */
 async function storePhotos(
@@ -72,14 +75,23 @@ async function writePages(
     const { elements } = await archive.readPage('definitions', number);
     await records.write(elements.map(parseDefinition).map(remapRecord));
   }
-  for (let number = 1; number <= contactPageCount; number += 1) {
-    reportProgress(control, number - 1, contactPageCount);
-    const { elements } = await archive.readPage('contacts', number);
-    // `validateArchive` has checked this page and that no id occurs twice. Its CRC shows that it is unchanged.
-    const writes = (elements as ArchivedContact[])
-      .flatMap(contact => createContactRecords(renewRetention(contact, now)))
-      .map(remapRecord);
-    await records.runTransaction(transaction => transaction.insert(writes));
+  let readPageCount = 0;
+  const insertPages = async (transaction: RecordTransaction) => {
+    let byteCount = 0;
+    while (readPageCount < contactPageCount && byteCount < TRANSACTION_BYTES) {
+      reportProgress(control, readPageCount, contactPageCount);
+      readPageCount += 1;
+      const page = await archive.readPage('contacts', readPageCount);
+      byteCount += page.size;
+      // `validateArchive` has checked this page and that no id occurs twice. Its CRC shows that it is unchanged.
+      const writes = (page.elements as ArchivedContact[])
+        .flatMap(contact => createContactRecords(renewRetention(contact, now)))
+        .map(remapRecord);
+      await transaction.insert(writes);
+    }
+  };
+  while (readPageCount < contactPageCount) {
+    await records.runTransaction(insertPages);
   }
 }
 

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { formatDisplayName, hasRequiredName } from '../../domain/contact';
 import { isDiskFullError } from '../../domain/errors';
 import { formatMethodValue } from '../../domain/method';
@@ -19,9 +20,12 @@ import type {
 } from './ImportSummary';
 import type { ImportWriter, PendingContact } from './ImportWriter';
 
+/** Each commit rewrites most of the name index and waits for the disk, so a large import has larger batches. */
+const TARGET_BATCH_COUNT = 10;
+const MIN_BATCH_SIZE = 400;
 /** Bounds the time for which one transaction occupies the JavaScript thread and the database. */
-const BATCH_SIZE = 400;
-const MAX_BATCH_LENGTH = 500_000;
+const MAX_BATCH_SIZE = 1600;
+const MAX_BATCH_LENGTH = 2_000_000;
 const MAX_REPORTED_LENGTH = 200;
 
 export interface SourceRecord {
@@ -67,6 +71,11 @@ export class ImportJob {
 
   async addRecords(records: SourceRecord[]): Promise<void> {
     const { control, recordCount } = this.options;
+    const batchSize = clamp(
+      Math.ceil(recordCount / TARGET_BATCH_COUNT),
+      MIN_BATCH_SIZE,
+      MAX_BATCH_SIZE,
+    );
     for (const { record, location } of records) {
       const reference = {
         index: this.readCount,
@@ -79,7 +88,7 @@ export class ImportJob {
       }
       this.readCount += 1;
       if (
-        this.readCount % BATCH_SIZE === 0 ||
+        this.readCount % batchSize === 0 ||
         this.batchLength > MAX_BATCH_LENGTH
       ) {
         await this.commitBatch();
