@@ -27,16 +27,17 @@ const archivedMethodSchema = methodContentSchema
   .required({ kind: true });
 type ArchivedMethod = z.infer<typeof archivedMethodSchema>;
 
-const archivedContactSchema = contactPayloadSchema
-  .omit({ listId: true })
-  .extend({
+// Compiled, because it checks every contact of an archive.
+const archivedContactSchema = z.compile(
+  contactPayloadSchema.omit({ listId: true }).extend({
     id: z.string(),
     createdAt: timeSchema,
     deletedAt: timeSchema.nullable(),
     marked: z.boolean(),
     groupIds: z.array(z.string()),
     methods: z.array(archivedMethodSchema),
-  });
+  }),
+);
 export type ArchivedContact = z.infer<typeof archivedContactSchema>;
 
 type SharedValues = Omit<ContactPayload, 'listId'>;
