@@ -9,7 +9,8 @@ export interface LiveRecord<Type extends RecordType> {
   payload: PayloadOf<Type>;
 }
 
-const LIVE_RECORD_JSON = `'{"id":' || json_quote(r.id) || ',"updatedAt":' || r.updated_at || ',"payload":' || r.payload || '}'`;
+// `concat` copies the payload once, and `||` once for each operator after it.
+const LIVE_RECORD_JSON = `concat('{"id":', json_quote(r.id), ',"updatedAt":', r.updated_at, ',"payload":', r.payload, '}')`;
 
 const RECORDS_BY_ID =
   'json_each(?) ids CROSS JOIN records r ON r.type = ? AND r.id = ids.value WHERE r.live = 1';
