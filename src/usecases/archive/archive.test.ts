@@ -11,11 +11,12 @@ import {
 import { describeList } from '../../../dev/testing/describeList';
 import { readExportedFile } from '../../../dev/testing/exportSupport';
 import { createPickedFile } from '../../../dev/testing/importFile';
-import { TestList } from '../../../dev/testing/TestList';
+import { createTestList, TestList } from '../../../dev/testing/TestList';
 import { DAY_MS } from '../../domain/limits';
 import { CancelledError, TaskControl } from '../../domain/progress';
 import { ZipWriter } from '../../formats/archive/ZipWriter';
 import { FILE_CHUNK_BYTES } from '../../platform/FileSystem';
+import { countContacts } from '../../repositories/ContactRepository';
 import { getListSummaries } from '../../repositories/ListRepository';
 import { purgeWhileSignedOut } from '../purge/PurgeExpiredUseCase';
 import { isArchiveFile } from './ArchiveFile';
@@ -101,6 +102,19 @@ test('a deleted contact of an old archive survives the next purge', async () => 
   expect((await describeList(list)).contacts).toContainEqual(
     expect.objectContaining({ givenName: 'Otto', deletedAt: clock.now() }),
   );
+});
+
+test('an archive that needs several transactions restores every contact', async () => {
+  const list = await createTestList();
+  for (let index = 0; index < 60; index += 1) {
+    await list.addContact({
+      givenName: `Ada ${index}`,
+      notesRich: 'x'.repeat(50_000),
+    });
+  }
+  const services = await createTestServices();
+  const { listId } = await importBytes(services, await exportBytes(list));
+  expect(await countContacts(services.database, listId)).toBe(60);
 });
 
 test('a cancelled import leaves no list and no photo', async () => {

@@ -293,6 +293,12 @@ describe('limits', () => {
   );
 });
 
+test('an import with several inserts per transaction adds every contact', async () => {
+  const { receipt } = await importText(createRows(4100));
+  expect(new Set(receipt.contactIds).size).toBe(4100);
+  expect(await list.getViewContacts()).toHaveLength(4100);
+});
+
 describe('stopping early', () => {
   const ROW_COUNT = 1000;
 

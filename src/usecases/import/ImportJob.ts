@@ -23,7 +23,7 @@ import type { ImportWriter, PendingContact } from './ImportWriter';
 /** Each commit rewrites most of the name index and waits for the disk, so a large import has larger batches. */
 const TARGET_BATCH_COUNT = 10;
 const MIN_BATCH_SIZE = 400;
-/** Bounds the time for which one transaction occupies the JavaScript thread and the database. */
+/** Bounds the time for which one transaction occupies the database. */
 const MAX_BATCH_SIZE = 1600;
 const MAX_BATCH_LENGTH = 2_000_000;
 const MAX_REPORTED_LENGTH = 200;
@@ -77,14 +77,12 @@ export class ImportJob {
       MAX_BATCH_SIZE,
     );
     for (const { record, location } of records) {
-      const reference = {
-        index: this.readCount,
-        location,
-        name: getRecordName(record).slice(0, MAX_REPORTED_LENGTH),
-      };
-      const reason = await this.addRecord(record, reference);
+      const reason = await this.addRecord(record, location);
       if (reason !== null) {
-        this.skippedRecords.push({ ...reference, reason });
+        this.skippedRecords.push({
+          ...this.createReference(record, location),
+          reason,
+        });
       }
       this.readCount += 1;
       if (
@@ -104,10 +102,18 @@ export class ImportJob {
     }
   }
 
+  private createReference(
+    record: ImportRecord,
+    location: string,
+  ): RecordReference {
+    const name = getRecordName(record).slice(0, MAX_REPORTED_LENGTH);
+    return { index: this.readCount, location, name };
+  }
+
   /** Returns why `record` is skipped, or null when it has joined the batch. */
   private async addRecord(
     record: ImportRecord,
-    reference: RecordReference,
+    location: string,
   ): Promise<SkipReason | null> {
     const { converter, existingContacts, shouldSkipIdentical } = this.options;
     if (record.type === 'damaged') {
@@ -150,7 +156,7 @@ export class ImportJob {
       uid: record.uid,
       hasDetails: record.details.length > 0,
       reportedValues: record.rejectedValues.map(value => ({
-        ...reference,
+        ...this.createReference(record, location),
         ...value,
         text: value.text.slice(0, MAX_REPORTED_LENGTH),
       })),

@@ -11,6 +11,8 @@ import type { ImportSchema } from './ImportSchema';
 import type { ImportReceipt } from './ImportSummary';
 import { createCompletionWrites } from './partialContacts';
 
+/** Bounds the time between two statements, during which the JavaScript thread is busy. */
+const INSERT_BATCH_SIZE = 400;
 const MEMBERSHIP_BATCH_SIZE = 1000;
 
 export interface PendingContact {
@@ -43,20 +45,24 @@ export class ImportWriter {
     }
     const { services, schema } = this;
     const contents = contacts.map(contact => contact.content);
-    let ids: string[] = [];
+    const ids: string[] = [];
     await services.records.runTransaction(async transaction => {
       await transaction.write([
         ...this.createListWrites(),
         ...schema.takeWrites(),
       ]);
-      ids = await writeNewContacts(
-        services,
-        transaction,
-        schema.listId,
-        contents,
-      );
+      for (const batch of chunk(contents, INSERT_BATCH_SIZE)) {
+        ids.push(
+          ...(await writeNewContacts(
+            services,
+            transaction,
+            schema.listId,
+            batch,
+          )),
+        );
+      }
     });
-    this.lastBatchIds = ids;
+    this.lastBatchIds = ids.slice(-INSERT_BATCH_SIZE);
     contacts.forEach(({ content, uid }, index) => {
       if (uid !== '') {
         const indexes = this.indexesByUid.get(uid) ?? [];
