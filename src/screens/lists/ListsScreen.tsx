@@ -20,13 +20,14 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
   const isPhone = useWidthClass() === 'phone';
   const newListButton = (
     <Button
-      size={isPhone ? 'large' : 'medium'}
+      size="large"
       icon="plus"
       label="New list"
       onPress={actions.create}
     />
   );
   const openImport = () => navigation.navigate('Import', {});
+  const importAction = { label: 'Import contacts', onPress: openImport };
 
   return (
     <Screen
@@ -44,7 +45,6 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
             label="Settings"
             onPress={() => navigation.navigate('Settings')}
           />
-          {!isPhone && newListButton}
         </>
       }
       footer={isPhone && newListButton}
@@ -55,13 +55,26 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
         {lists => (
           <>
             {activeLists.length > 0 ? (
-              <ActiveListSection lists={activeLists} actions={actions} />
+              <>
+                <ActiveListSection lists={activeLists} actions={actions} />
+                {!isPhone && newListButton}
+              </>
             ) : (
               <EmptyState
                 icon="book-account-outline"
                 title="Create your first list"
                 message="A list holds contacts with their own fields and groups, such as work, family or a club."
-                action={{ label: 'Import contacts', onPress: openImport }}
+                action={
+                  isPhone
+                    ? importAction
+                    : {
+                        label: 'New list',
+                        icon: 'plus',
+                        onPress: actions.create,
+                      }
+                }
+                actionVariant={isPhone ? 'tinted' : 'primary'}
+                secondaryAction={isPhone ? undefined : importAction}
               />
             )}
             <SyncStatusBanner />
