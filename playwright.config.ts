@@ -9,6 +9,8 @@ const viteOptions = '--config dev/preview/vite.config.mjs --logLevel warn';
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The report lists a test that passes on a retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

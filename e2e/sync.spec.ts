@@ -176,7 +176,10 @@ test('signing out keeps the contacts, also after a restart', async ({
   await signInDevices(goServer, [page]);
   await navigateTo(page, 'Settings');
   await pressButton(page, 'Sign out');
-  await page.getByRole('button', { name: 'Sign out' }).last().click();
+  await page
+    .getByRole('dialog', { name: /^Sign out/ })
+    .getByRole('button', { name: 'Sign out' })
+    .click();
   await expectStatus(page, 'Signed out');
 
   await openApp(page);
