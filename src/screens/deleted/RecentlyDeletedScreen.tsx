@@ -64,8 +64,8 @@ export function RecentlyDeletedScreen({
     });
     if (
       isConfirmed &&
-      (await task.run(() =>
-        deleteContactsPermanently(services, contactIds),
+      (await task.run(control =>
+        deleteContactsPermanently(services, contactIds, control),
       )) !== null
     ) {
       showToast(`Deleted ${name} permanently`);

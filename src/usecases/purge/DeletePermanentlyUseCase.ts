@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import { getRecords } from '../../database/recordQueries';
+import { reportProgress, TaskControl } from '../../domain/progress';
 import {
   findConflictsOfOwners,
   OwnerType,
@@ -16,9 +17,12 @@ async function deletePermanently(
   services: Services,
   type: OwnerType,
   ids: string[],
+  control: TaskControl = {},
 ): Promise<void> {
   await services.records.runTransaction(async transaction => {
-    for (const batchIds of chunk(ids, PURGE_BATCH_SIZE)) {
+    const batches = chunk(ids, PURGE_BATCH_SIZE);
+    for (const [index, batchIds] of batches.entries()) {
+      reportProgress(control, index, batches.length);
       const deletedIds = (await getRecords(transaction, type, batchIds))
         .filter(record => record.payload.deletedAt !== null)
         .map(record => record.id);
@@ -45,8 +49,9 @@ async function deletePermanently(
 export function deleteContactsPermanently(
   services: Services,
   contactIds: string[],
+  control: TaskControl = {},
 ): Promise<void> {
-  return deletePermanently(services, 'contact', contactIds);
+  return deletePermanently(services, 'contact', contactIds, control);
 }
 
 /** Erases a deleted list with all that it holds, without Undo. A list that is not deleted is left alone. */
